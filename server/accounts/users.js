@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { newId } from '../db/ids.js';
+import { ApiError } from '../http/errors.js';
+
+const ownsCompany = sql`exists (select from companies where owner_user_id = users.id)`;
+
+const hasSubscription = sql`exists (
+  select from seeker_profiles
+  where user_id = users.id and city is not null and categories <> '{}')`;
+
+const hasUsedRole = sql`(
+  ${ownsCompany}
+  or exists (select from seeker_profiles where user_id = users.id)
+  or exists (select from conversations where seeker_id = users.id))`;
+
+export const describeUser = (db, userId) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .select([
+      sql`deleted_at is not null`.as('deleted'),
+      sql`role is not distinct from 'reviewer' or ${ownsCompany} or ${hasSubscription}`.as(
+        'onboarded',
+      ),
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+
+/** `phone` is normalised already. */
+export const findOrCreateUser = (db, clock, phone) =>
+  db
+    .insertInto('users')
+    .values({ id: newId(), phone, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export async function chooseRole(db, user, role) {
+  if (user.role === role) return;
+  if (user.role === 'reviewer') throw new ApiError('wrong_role');
+  await db
+    .updateTable('users')
+    .set({ role })
+    .where('id', '=', user.id)
+    .where(sql`(role is null or not ${hasUsedRole})`)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError('role_locked'));
+}

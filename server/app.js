@@ -1,0 +1,37 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import Fastify from 'fastify';
+import { LIMITS } from '../domain/limits.js';
+import access from './accounts/access.js';
+import schedule from './db/schedule.js';
+import { answerError, errorHandling } from './http/errors.js';
+import openApi from './http/openApi.js';
+import rateLimit from './http/rateLimit.js';
+import schemas from './http/schemas.js';
+import webApp from './http/webApp.js';
+import sockets from './realtime/sockets.js';
+
+export function buildApp(context) {
+  const app = Fastify({
+    loggerInstance: context.log,
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.bodyBytes,
+    exposeHeadRoutes: false,
+    frameworkErrors: answerError,
+    // Start-up work such as the purge may take long on a large database.
+    pluginTimeout: 0,
+  });
+  app.decorate('context', context);
+  for (const plugin of [errorHandling, schemas, schedule, rateLimit, sockets, access, openApi]) {
+    app.register(plugin);
+  }
+  app.register(autoload, {
+    dir: fileURLToPath(new URL('.', import.meta.url)),
+    matchFilter: /[rR]outes\.js$/,
+    // Otherwise a folder's index.js would stand in for its routes.
+    indexPattern: /^$/,
+    dirNameRoutePrefix: false,
+  });
+  app.register(webApp);
+  return app;
+}

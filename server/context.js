@@ -1,0 +1,17 @@
+import { createClock } from './clock.js';
+import { openDatabase } from './db/database.js';
+import { claimMode } from './db/meta.js';
+import { createLog } from './log.js';
+
+/** What every feature and command works with: a migrated database, events, time and settings. */
+export async function openContext(settings, { clock = createClock() } = {}) {
+  const log = createLog(settings.logLevel);
+  const database = await openDatabase(settings, log);
+  try {
+    await claimMode(database.db, settings.mode);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return { ...database, settings, clock, log };
+}

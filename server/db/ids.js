@@ -1,0 +1,3 @@
+import { customAlphabet } from 'nanoid';
+
+export const newId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 16);

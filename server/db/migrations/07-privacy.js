@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+
+export const up = (db) =>
+  sql`
+    create table privacy_versions (
+      version text primary key,
+      position integer not null unique,
+      lists jsonb not null,
+      published_at timestamptz not null
+    );
+
+    create table privacy_acceptances (
+      user_id text collate "C" not null references users,
+      version text not null references privacy_versions,
+      accepted_at timestamptz not null,
+      primary key (user_id, version)
+    );
+
+    create table disclosures (
+      id text collate "C" primary key,
+      seeker_id text collate "C" not null references users,
+      company_id text collate "C" not null references companies,
+      data text not null,
+      occasion text not null,
+      at timestamptz not null
+    );
+    create index on disclosures (seeker_id, at, id);
+  `.execute(db);

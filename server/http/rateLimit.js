@@ -1,0 +1,19 @@
+import rateLimit from '@fastify/rate-limit';
+import fp from 'fastify-plugin';
+import { MINUTE } from '../clock.js';
+import { ApiError } from './errors.js';
+
+/** Adds `app.countRequest(request)`: one allowance per person, for calls and socket frames alike. */
+export default fp(async (app) => {
+  await app.register(rateLimit, { global: false });
+  const count = app.createRateLimit({
+    max: app.context.settings.rateLimitPerMinute,
+    timeWindow: MINUTE,
+    cache: 100_000,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+  });
+  app.decorate('countRequest', async (request) => {
+    const { isExceeded, ttlInSeconds } = await count(request);
+    if (isExceeded) throw new ApiError('rate_limited', { retryAfterSeconds: ttlInSeconds });
+  });
+});
