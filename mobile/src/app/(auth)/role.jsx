@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export default function PendingRoute() {
+  return <Text>(auth)/role</Text>;
+}

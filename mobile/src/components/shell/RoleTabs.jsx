@@ -1,0 +1,50 @@
+import { Tabs } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '@/locales';
+import { colors } from '@/styles/colors';
+import { ScreenFrame } from './ScreenFrame';
+
+const BAR_HEIGHT = 58;
+const LARGEST_BADGE = 99;
+
+const screenLayout = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
+
+/** `tabs` is a list of `{name, title, icon, unread?}`, where `name` is a route file's. */
+export function RoleTabs({ tabs }) {
+  const t = useT();
+  const { bottom } = useSafeAreaInsets();
+
+  const optionsOf = ({ title, icon: Icon, unread }) => ({
+    title,
+    tabBarIcon: ({ color, focused }) => (
+      <Icon size={24} color={color} strokeWidth={focused ? 2.4 : 1.8} />
+    ),
+    tabBarBadge: unread > LARGEST_BADGE ? `${LARGEST_BADGE}+` : unread || undefined,
+    tabBarAccessibilityLabel: unread ? t('common.tabs.withUnread', { title, unread }) : title,
+  });
+
+  return (
+    <Tabs
+      screenLayout={screenLayout}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor: colors.ground },
+        tabBarStyle: {
+          backgroundColor: colors.ink,
+          borderTopWidth: 0,
+          height: BAR_HEIGHT + bottom,
+        },
+        tabBarItemStyle: { paddingTop: 2 },
+        tabBarActiveTintColor: colors.white,
+        tabBarInactiveTintColor: colors['on-ink'],
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, marginHorizontal: -5, maxWidth: '130%' },
+        tabBarBadgeStyle: { backgroundColor: colors.link, color: colors.white, fontSize: 11 },
+      }}
+    >
+      {tabs.map((tab) => (
+        <Tabs.Screen key={tab.name} name={tab.name} options={optionsOf(tab)} />
+      ))}
+    </Tabs>
+  );
+}

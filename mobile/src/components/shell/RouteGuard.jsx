@@ -1,0 +1,29 @@
+import { useFocusEffect, useUnstableGlobalHref } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { nextPathSet, useUser } from '@/store/session';
+import { mayOpen } from '@/utils/routeAccess';
+
+/** Empties the history and goes to the start route, which knows where this user belongs. */
+function Restart({ navigation, comeBack }) {
+  const dispatch = useDispatch();
+  const path = useUnstableGlobalHref();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (comeBack) dispatch(nextPathSet(path));
+      navigation.reset({ index: 0, routes: [{ name: 'index' }] });
+    }, [comeBack, dispatch, navigation, path]),
+  );
+  return null;
+}
+
+export function RouteGuard({ route, navigation, children }) {
+  const user = useUser();
+  // A link opened before sign-in is returned to; the screen that someone signed out on is not.
+  const [openedWithoutRole] = useState(!user?.role);
+
+  if (mayOpen(route.name, user)) return children;
+  const comeBack = openedWithoutRole && !user?.role && !route.name.startsWith('(auth)');
+  return <Restart navigation={navigation} comeBack={comeBack} />;
+}

@@ -1,0 +1,43 @@
+import { api } from './api';
+import { userUpdated } from './session';
+import { startSession } from './sessionActions';
+
+/** An `onQueryStarted` that dispatches `toAction(answer)`. A failure is left to the caller. */
+const onAnswer =
+  (toAction) =>
+  (_arg, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(toAction(data)),
+      () => {},
+    );
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query({ query: () => '/health' }),
+    getMe: build.query({
+      query: () => '/me',
+      providesTags: ['Me'],
+      onQueryStarted: onAnswer(userUpdated),
+    }),
+    requestCode: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/auth/code', data }),
+    }),
+    verifyCode: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/auth/verify', data }),
+      onQueryStarted: onAnswer(startSession),
+    }),
+    chooseRole: build.mutation({
+      query: (role) => ({ method: 'PUT', url: '/me/role', data: { role } }),
+    }),
+  }),
+});
+
+export const {
+  useGetHealthQuery,
+  useGetMeQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useChooseRoleMutation,
+} = accountApi;
+
+export const useIsDemo = () => useGetHealthQuery().data?.mode === 'demo';

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const searchStateSlice = createSlice({
+  name: 'searchState',
+  initialState: {},
+  reducers: {},
+});
