@@ -3,35 +3,47 @@ import { anyOf } from './reading.js';
 // Fee words are matched against letters alone, so the English ones have no spaces.
 const PURPOSES =
   anyOf(`培训 中介 介绍 报名 注册 登记 入职 上岗 体检 服装 工服 工装 工衣 制服 工作服 厂服 工牌 厂牌
-  胸牌 胸卡 工卡 门禁卡 工本 办证 证件 健康证 考证 资料 教材 建档 档案 押 办卡 制卡 开卡 面试 考试 考核
-  试岗 试工 入会 入会会 加盟 装备 被褥 行李 床位 进厂 入厂 安置 推荐 内推 保密 激活 认证 实训 拜师 照相 名额 占位`);
+  胸牌 胸卡 工卡 门禁卡 工本 办证 证件 健康证 考证 资料 材料 教材 建档 档案 办卡 制卡 开卡 面试 考试 试岗 试工
+  入会 加盟 装备 被褥 进厂 入厂 安置 激活 实训 拜师 照相 名额 占位 职介 peixun zhongjie`);
 const ENGLISH_PURPOSES = anyOf(`training agency agent uniform medical registration application
   placement recruitment recruiting joining signup onboarding admin administration administrative
   processing membership entry enrolment enrollment equipment badge course introduction interview
-  medicalexam medicalcheck healthcheck backgroundcheck upfront`);
+  exam examination check checkup upfront broker brokerage`);
 
 /** Words that name a charge on a worker wherever they stand. */
 export const ALWAYS_A_FEE =
-  anyOf(`${PURPOSES}费用? [押压]金 保证金 保障金 诚意金 风险金 抵押款 担保金 履约金 意向金
-  保証金 yajin 培训贷 ${ENGLISH_PURPOSES}(?:fee|charge)s? deposits? suretybond cashbond cautionmoney`);
+  anyOf(`${PURPOSES}(?:的?费用|费|fei) [押压]金(?!额|融) 押jin ya金 yajin 保证金 诚意金
+  风险金 抵押款 担保金 履约金 意向金 培训贷 ${ENGLISH_PURPOSES}(?:fee|charge)s? deposits?
+  (?:surety|cash|security)bond cautionmoney`);
 
-/** Things that a worker may be made to pay for; they are a fee only where payment is asked. */
+/** Things that a worker may be made to pay for. They are a fee only where payment is asked. */
 export const GOODS =
   anyOf(`体检 培训 工作服 工服 工装 工衣 制服 厂服 服装 工牌 厂牌 健康证 上岗证 保安证 装备 头盔
-  餐箱 被褥 教材 办卡 办证 uniforms? training medical(?:exam|check|checkup)? healthcheck equipment starterkit`);
+  餐箱 被褥 教材 办卡 办证 课程 uniforms? training medical(?:exam|checkup|check)? healthcheck equipment
+  starterkit`);
 
-/** Any other talk of money, which is a fee only where the worker is asked to pay. */
-export const MONEY = anyOf(`费用? 定金 订金 违约金 钱 fees? charges? costs? payments? money`);
+/** Any other talk of money, which is a fee only where the worker is asked to pay it. */
+export const MONEY = anyOf(
+  '费用? 定金 订金 违约金 保障金 钱 fees? charges? costs? payments? money tuition',
+);
+
+export const SUM = anyOf(
+  '[¥$]?\\d{1,7}[万千百]? [一二两三四五六七八九十百千万壹贰叁肆伍陆柒捌玖拾佰仟]{1,6}',
+);
 
 /** Paying a sum, whatever it is called: 先交300元, "pay ¥200". */
-export const SUM =
-  '(?:[¥$]|rmb|cny)?(?:\\d{1,7}[万千百]?|[一二两三四五六七八九十百千万壹贰叁肆伍陆柒捌玖拾佰仟]{1,6})';
 export const PAYING_A_SUM =
-  anyOf(`(?:交|缴|缴纳|交纳|预付|预存|先付|充值|转账|转|垫付|自带|自备|收取|先收|支付)${SUM}(?:元|块|rmb)
-  (?:pay|transfer|send)(?:us)?(?:[¥$]\\d{1,7}|(?:rmb|cny)\\d{1,7}|\\d{1,7}(?:yuan|rmb|cny))`);
+  anyOf(`(?:[交缴]纳?|预付|先付|需付|充值|转账|转我|转|垫付|自带|自备|收取|先收|需支付|押)${SUM}(?:元|块|rmb)
+  (?:先[交付转]|[需须要]交|转我|给我转|押)(?:\\d{3,5}|[一二两三五][千百]) 发个?\\d{0,4}元?红包给我
+  (?:pay|transfer|send)(?:us|me)?(?:[¥$]\\d{1,7}|(?:rmb|cny)\\d{1,7}|\\d{1,7}(?:yuan|rmb|cny))`);
 
-/** What comes before 费 in wages, allowances, living costs and what customers pay. */
-export const NOT_A_FEE = new RegExp(
-  `${anyOf(`免 消 浪 花 经 话 路 车 油 电 水 气 网 餐 运 邮 税 稿 小 计 续 欠 公 资 加班 高温 过节 节日 差旅 交通 通讯
-    生活 伙食 住宿 宿 房 课时 劳务 辛苦 配送 快递 跑腿 停车 社保 保险 保 取暖 降温 补贴 手工 提成 奖励 夜班 值班 误工`)}$`,
-);
+const beforeFee = (words) => new RegExp(`${anyOf(words)}$`);
+
+/** What comes before 费 in other words, in wages and allowances, and in what customers pay. */
+export const NOT_A_FEE =
+  beforeFee(`免 消 浪 经 话 路 车 油 电 水 气 网 餐 运 邮 税 稿 小 计 (?:^|[^手])续 欠 公 资 加班 高温
+  过节 节日 差旅 交通 通讯 课时 劳务 辛苦 配送 快递 跑腿 社保 保 取暖 降温 补贴 补助 手工 提成 奖励 夜班 值班 误工
+  出勤 全勤 工时 计件 派件 派 宵夜 夜宵 福利 活动 旅游 团建 生日`);
+
+/** Board and lodging cost money in honest jobs too. They count only if asked for in advance. */
+export const LIVING_COST = beforeFee('生活 伙食 宿 宿舍 房 床位');

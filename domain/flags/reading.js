@@ -65,6 +65,29 @@ export function readText(original) {
     return text;
   }
 
+  function mentionOf(from, to) {
+    const { start } = kept[from];
+    const { end } = kept[to - 1];
+    return {
+      word: letters.slice(from, to),
+      straddles: kept.slice(from + 1, to).some((letter) => letter.gap >= COMMA),
+      before: before(from),
+      after: after(to),
+      text: original.slice(start, end),
+      start,
+      end,
+      from,
+      to,
+    };
+  }
+
+  /** A mention with up to `count` more of the letters that are joined to its front. */
+  function widen({ from, to }, count) {
+    let first = from;
+    while (first > from - count && kept[first].gap === JOINED) first -= 1;
+    return mentionOf(first, to);
+  }
+
   /** Matches of a global pattern among the letters. English must match whole words. */
   function find(pattern) {
     const found = [];
@@ -79,20 +102,12 @@ export function readText(original) {
         continue;
       }
       pattern.lastIndex = last;
-      const span = { start: kept[from].start, end: kept[last - 1].end };
-      found.push({
-        word: letters.slice(from, last),
-        straddles: kept.slice(from + 1, last).some((letter) => letter.gap >= COMMA),
-        before: before(from),
-        after: after(last),
-        text: original.slice(span.start, span.end),
-        ...span,
-      });
+      found.push(mentionOf(from, last));
     }
     return found;
   }
 
-  return { find };
+  return { find, widen };
 }
 
 /** A regular expression group that matches any of the space-separated patterns. */

@@ -10,12 +10,13 @@ const AGENCY_NAME =
 
 export const findAgencyName = (reading) => reading.find(AGENCY_NAME).map(asKind('agency'));
 
-// A job's text may well mention the 人力资源部, so it is held to narrower words than a name is.
+// A job's text may well mention the 人力资源部 and warn of 中介, so it is held to narrower words than a name is.
 const AGENCY_WORK =
   pattern(`劳务派遣 劳务公司 劳务外包 派遣工 派遣制 外包工 人力资源(?:服务)?(?:有限)?公司 职业介绍 代招
-  中介(?!费|绍) (?:staffing|recruitment|employment|labou?r)(?:agency|agencies|firm|dispatch) onbehalfofourclient`);
+  (?:本|我们是|我司是|我是)(?:一家|正规){0,2}中介 中介(?:推荐|安排|招聘|输送)
+  (?:staffing|recruitment|employment|labou?r)(?:agency|agencies|firm|dispatch) onbehalfofourclient`);
 const KEEPS_AGENCIES_AWAY = /^[^,]{0,6}(?:勿扰|免谈|绕道|勿入|止步|骗)/;
-const OTHER_SENSE = /(?:房产|地产|房屋|谨防|警惕|小心|相信|远离|冒充|黑|其)$/;
+const OTHER_SENSE = /(?:房产|地产|房屋|谨防|警惕|小心|相信|远离|冒充|黑)$/;
 
 export const findAgencyWork = (reading) =>
   reading
