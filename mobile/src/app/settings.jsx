@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>settings</Text>;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

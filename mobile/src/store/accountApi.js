@@ -1,13 +1,13 @@
 import { api } from './api';
-import { userUpdated } from './session';
+import { codeSent, userUpdated } from './session';
 import { startSession } from './sessionActions';
 
-/** An `onQueryStarted` that dispatches `toAction(answer)`. A failure is left to the caller. */
+/** An `onQueryStarted` that dispatches `toAction(answer, arg)`. A failure is left to the caller. */
 const onAnswer =
   (toAction) =>
-  (_arg, { dispatch, queryFulfilled }) =>
+  (arg, { dispatch, queryFulfilled }) =>
     queryFulfilled.then(
-      ({ data }) => dispatch(toAction(data)),
+      ({ data }) => dispatch(toAction(data, arg)),
       () => {},
     );
 
@@ -21,6 +21,7 @@ export const accountApi = api.injectEndpoints({
     }),
     requestCode: build.mutation({
       query: (data) => ({ method: 'POST', url: '/auth/code', data }),
+      onQueryStarted: onAnswer((_answer, { phone }) => codeSent({ phone, at: Date.now() })),
     }),
     verifyCode: build.mutation({
       query: (data) => ({ method: 'POST', url: '/auth/verify', data }),

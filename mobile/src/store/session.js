@@ -4,10 +4,15 @@ import { useSelector } from 'react-redux';
 /** Who is signed in. The tokens stay out of the store, in services/credentials. */
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { user: null, acceptanceRequired: false, nextPath: null },
+  initialState: { user: null, acceptanceRequired: false, nextPath: null, sentCode: null },
   reducers: {
+    /** Kept here, and not in the code screen's address, so that the number stays out of history. */
+    codeSent(state, { payload: { phone, at } }) {
+      state.sentCode = { phone, at };
+    },
     signedIn(state, { payload: user }) {
       state.user = user;
+      state.sentCode = null;
     },
     signedOut: () => sessionSlice.getInitialState(),
     /** Takes a whole user record, or the fields that changed. */
@@ -29,6 +34,7 @@ export const sessionSlice = createSlice({
 });
 
 export const {
+  codeSent,
   signedIn,
   signedOut,
   userUpdated,
@@ -39,6 +45,7 @@ export const {
 
 export const selectUser = (state) => state.session.user;
 export const selectAcceptanceRequired = (state) => state.session.acceptanceRequired;
+export const selectSentCode = (state) => state.session.sentCode;
 export const selectNextPath = (state) => state.session.nextPath;
 
 export const useUser = () => useSelector(selectUser);

@@ -25,3 +25,6 @@ export function startPath(user) {
   if (user.deleted) return '/restore';
   return ROLE_HOMES[user.role] ?? '/role';
 }
+
+/** For `navigation.reset`: no history, only the start route, which knows where each user belongs. */
+export const FRESH_START = { index: 0, routes: [{ name: 'index' }] };

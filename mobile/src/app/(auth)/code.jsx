@@ -1,5 +1,9 @@
-import { Text } from 'react-native';
+import { Redirect } from 'expo-router';
+import { useSelector } from 'react-redux';
+import { CodeScreen } from '@/components/auth/CodeScreen';
+import { selectSentCode } from '@/store/session';
 
-export default function PendingRoute() {
-  return <Text>(auth)/code</Text>;
+export default function CodeRoute() {
+  const sentCode = useSelector(selectSentCode);
+  return sentCode ? <CodeScreen sentCode={sentCode} /> : <Redirect href="/sign-in" />;
 }

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(auth)/role</Text>;
-}
+export { RoleScreen as default } from '@/components/auth/RoleScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(auth)/sign-in</Text>;
-}
+export { PhoneScreen as default } from '@/components/auth/PhoneScreen';

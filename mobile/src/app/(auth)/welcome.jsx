@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(auth)/welcome</Text>;
-}
+export { WelcomeScreen as default } from '@/components/auth/WelcomeScreen';

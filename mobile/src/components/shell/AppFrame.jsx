@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { SplashScreen } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
 import { ConsentGate } from '@/components/privacy/ConsentGate';
+import { OverlayProvider } from '@/components/ui';
 import { useLanguage, useT } from '@/locales';
 import { selectHasConsented } from '@/store/consent';
 import { useUser } from '@/store/session';
@@ -42,18 +42,20 @@ export function AppFrame() {
         className="w-full flex-1 overflow-hidden bg-ground"
         style={Platform.select({ web: { maxWidth } })}
       >
-        <ConsentGate>
-          {hasConsented && (
-            <BottomSheetModalProvider>
-              <OfflineBanner>
-                <RootStack />
-              </OfflineBanner>
-              <DemoMark />
-              {user && <AccountServices key={user.id} user={user} />}
-            </BottomSheetModalProvider>
-          )}
-        </ConsentGate>
-        <Toast />
+        <StatusBar style="light" />
+        <OverlayProvider>
+          <ConsentGate>
+            {hasConsented && (
+              <>
+                <OfflineBanner>
+                  <RootStack />
+                </OfflineBanner>
+                <DemoMark />
+                {user && <AccountServices key={user.id} user={user} />}
+              </>
+            )}
+          </ConsentGate>
+        </OverlayProvider>
       </View>
     </View>
   );

@@ -2,9 +2,8 @@ import { useFocusEffect, useUnstableGlobalHref } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { nextPathSet, useUser } from '@/store/session';
-import { mayOpen } from '@/utils/routeAccess';
+import { FRESH_START, mayOpen } from '@/utils/routeAccess';
 
-/** Empties the history and goes to the start route, which knows where this user belongs. */
 function Restart({ navigation, comeBack }) {
   const dispatch = useDispatch();
   const path = useUnstableGlobalHref();
@@ -12,7 +11,7 @@ function Restart({ navigation, comeBack }) {
   useFocusEffect(
     useCallback(() => {
       if (comeBack) dispatch(nextPathSet(path));
-      navigation.reset({ index: 0, routes: [{ name: 'index' }] });
+      navigation.reset(FRESH_START);
     }, [comeBack, dispatch, navigation, path]),
   );
   return null;

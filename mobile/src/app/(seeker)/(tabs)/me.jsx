@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/(tabs)/me</Text>;
-}
+export { SeekerMe as default } from '@/components/me/SeekerMe';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/(tabs)/me</Text>;
-}
+export { EmployerMe as default } from '@/components/me/EmployerMe';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/(tabs)/me</Text>;
-}
+export { MeScreen as default } from '@/components/me/MeScreen';

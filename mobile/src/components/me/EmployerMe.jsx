@@ -1,0 +1,22 @@
+import Building from 'lucide-react-native/icons/building';
+import { LinkRow } from '@/components/settings/LinkRow';
+import { Group } from '@/components/ui';
+import { useT } from '@/locales';
+import { useUser } from '@/store/session';
+import { MeScreen } from './MeScreen';
+
+export function EmployerMe() {
+  const t = useT();
+  const { onboarded } = useUser();
+  return (
+    <MeScreen>
+      <Group>
+        <LinkRow
+          icon={Building}
+          label={onboarded ? t('settings.me.company') : t('settings.me.addCompany')}
+          href={onboarded ? '/hr/company' : '/hr/company-form'}
+        />
+      </Group>
+    </MeScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import FileText from 'lucide-react-native/icons/file-text';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { LinkRow } from '@/components/settings/LinkRow';
+import { Group } from '@/components/ui';
+import { useT } from '@/locales';
+import { MeScreen } from './MeScreen';
+
+export function SeekerMe() {
+  const t = useT();
+  return (
+    <MeScreen>
+      <Group>
+        <LinkRow
+          icon={FileText}
+          label={t('settings.me.resume')}
+          hint={t('settings.me.resumeHint')}
+          href="/resume"
+        />
+        <LinkRow
+          icon={SlidersHorizontal}
+          label={t('settings.me.wishes')}
+          hint={t('settings.me.wishesHint')}
+          href="/register"
+        />
+        <LinkRow icon={Bookmark} label={t('settings.me.saved')} href="/saved" />
+      </Group>
+    </MeScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useEffect, useState } from 'react';
+import { AppState, Linking } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Row, useConfirm } from '@/components/ui';
+import { useT } from '@/locales';
+import { askNotificationPermission, readNotificationPermission } from '@/services/notifications';
+import { preferencesChanged, selectDailyPicks } from '@/store/preferences';
+
+export function DailyPicksRow() {
+  const t = useT();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const wanted = useSelector(selectDailyPicks);
+  const [permission, setPermission] = useState('undetermined');
+
+  // The permission can be changed in the phone's settings while the app waits behind them.
+  useEffect(() => {
+    const read = () => readNotificationPermission().then(setPermission);
+    read();
+    const subscription = AppState.addEventListener('change', read);
+    return () => subscription.remove();
+  }, []);
+
+  async function offerPhoneSettings() {
+    const confirmed = await confirm({
+      title: t('settings.dailyPicks'),
+      text: t('settings.dailyPicksHint.denied'),
+      confirmLabel: t('settings.openPhoneSettings'),
+      danger: false,
+    });
+    if (confirmed) Linking.openSettings();
+  }
+
+  async function toggle(on) {
+    const answer = on ? await askNotificationPermission({ again: true }) : permission;
+    setPermission(answer);
+    dispatch(preferencesChanged({ dailyPicks: on }));
+    if (on && answer === 'denied' && permission === 'denied') await offerPhoneSettings();
+  }
+
+  const blocked = permission === 'denied' || permission === 'unsupported';
+  return (
+    <Row
+      icon={Sunrise}
+      label={t('settings.dailyPicks')}
+      hint={t(`settings.dailyPicksHint.${blocked ? permission : 'usual'}`)}
+      checked={wanted && permission === 'granted'}
+      disabled={permission === 'unsupported'}
+      onToggle={toggle}
+    />
+  );
+}
