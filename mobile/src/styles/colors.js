@@ -11,6 +11,8 @@ const colors = {
   fill: '#e9e9e9',
   hairline: '#e7e7e7',
   outline: '#8f8f8f',
+  land: '#f1f2ec',
+  'land-line': '#e4e6dd',
   pay: '#b93a06',
   link: '#1757c9',
   'link-tint': '#e6efff',

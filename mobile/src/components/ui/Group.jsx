@@ -63,6 +63,7 @@ export function Row({
   onToggle,
   checked,
   selected,
+  chevron = selected === undefined && !danger,
   ...rest
 }) {
   const color = danger ? colors.danger : colors.ink;
@@ -80,9 +81,7 @@ export function Row({
       {right}
       {onToggle && <SwitchPicture on={Boolean(checked)} />}
       {selected && <Check size={20} color={colors.ink} />}
-      {onPress && selected === undefined && !danger && (
-        <ChevronRight size={18} color={colors.outline} />
-      )}
+      {onPress && chevron && <ChevronRight size={18} color={colors.outline} />}
     </>
   );
   if (!onPress && !onToggle) {

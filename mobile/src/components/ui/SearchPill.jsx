@@ -1,11 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useT } from '@/locales';
 import { colors } from '@/styles/colors';
 import { IconButton } from './Button';
 import { useComposition } from './useComposition';
+import { useLatest } from './useLatest';
 
 const PAUSE_MS = 300;
 
@@ -37,12 +38,12 @@ export function SearchPill({
     setAgreed(typed.trim());
     if (typed.trim() !== value) onChange(typed.trim());
   }
-  const reportAfterPause = useEffectEvent(report);
+  const reportAfterPause = useLatest(report);
   useEffect(() => {
     if (composing) return undefined;
     const timer = setTimeout(() => reportAfterPause(text), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [text, composing]);
+  }, [text, composing, reportAfterPause]);
 
   return (
     <View className={`min-h-11 flex-row items-center rounded-full bg-fill pl-4 ${className}`}>

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import { useLatest } from './useLatest';
 
 const overlays = [];
 
 /** Escape closes the overlay that opened last, and focus returns to where it was. */
 export function useCloseKey(onClose) {
-  const close = useEffectEvent(onClose);
+  const close = useLatest(onClose);
   useEffect(() => {
     const opener = document.activeElement;
     const onKey = (event) => {
@@ -19,5 +20,5 @@ export function useCloseKey(onClose) {
       document.removeEventListener('keyup', onKey, true);
       opener?.focus({ preventScroll: true });
     };
-  }, []);
+  }, [close]);
 }
