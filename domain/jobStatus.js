@@ -46,8 +46,10 @@ export function jobStatusAfterEdit(status, changedFields, { draft = false } = {}
 }
 
 /** The gate: only such a job can be found, applied to, or have a chat started on it. */
+export const FINDABLE_WHILE = { job: 'live', company: 'verified' };
+
 export const isFindable = (jobStatus, companyStatus) =>
-  jobStatus === 'live' && companyStatus === 'verified';
+  jobStatus === FINDABLE_WHILE.job && companyStatus === FINDABLE_WHILE.company;
 
 export const SEEKER_JOB_STATES = ['open', 'paused', 'in_review', 'closed', 'removed'];
 

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../domain/limits.js';
 import access from './accounts/access.js';
 import schedule from './db/schedule.js';
@@ -14,7 +14,7 @@ import sockets from './realtime/sockets.js';
 export function buildApp(context) {
   const app = Fastify({
     loggerInstance: context.log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     exposeHeadRoutes: false,
     frameworkErrors: answerError,

@@ -13,5 +13,8 @@ export async function openContext(settings, { clock = createClock() } = {}) {
     await database.close();
     throw error;
   }
-  return { ...database, settings, clock, log };
+  /** Runs `action(trx, clock, ...args)` in one transaction, and gives its result after commit. */
+  const write = (action, ...args) =>
+    database.db.transaction().execute((trx) => action(trx, clock, ...args));
+  return { ...database, settings, clock, log, write };
 }

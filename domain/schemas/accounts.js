@@ -34,7 +34,9 @@ export const userView = z.object({
   pushToken: z.string().nullable(),
   deleted: z.boolean(),
   deletedAt: time.nullable(),
-  onboarded: z.boolean().meta({ description: 'Has a subscription (seeker) or a company (employer)' }),
+  onboarded: z
+    .boolean()
+    .meta({ description: 'Has a subscription (seeker) or a company (employer)' }),
 });
 
 export const sessionView = z.object({
