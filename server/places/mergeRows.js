@@ -1,36 +1,14 @@
-import { pinyin } from 'pinyin-pro';
 import { distanceKm } from '../../domain/distance.js';
-import { foldName, foldText } from '../../domain/text/fold.js';
+import { foldText } from '../../domain/text/fold.js';
 import { newId } from '../db/ids.js';
+import { groupBy } from './groupBy.js';
+import { spellingsOf } from './spelling.js';
 
 const SAME_PLACE_KM = 1;
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
 
 export function centreOf(points) {
   const mean = (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
   return { lat: Number(mean('lat').toFixed(7)), lng: Number(mean('lng').toFixed(7)) };
-}
-
-export function spell(name) {
-  const syllables = pinyin(foldText(name), { toneType: 'none', type: 'array' })
-    .map(foldName)
-    .filter(Boolean);
-  return { pinyin: syllables.join(''), initials: syllables.map(([first]) => first).join('') };
-}
-
-/** Every spelling of a place between bars, so that a query can match a whole one, a start or a part. */
-function searchTextOf(name, nameEn) {
-  const { pinyin: full, initials } = spell(name);
-  return `|${[foldName(name), foldName(nameEn ?? ''), full, initials].filter(Boolean).join('|')}|`;
 }
 
 const nameKey = ({ city, name }) => `${city}/${foldText(name)}`;
@@ -68,7 +46,7 @@ export function mergeRows(rows, stored) {
         city,
         name,
         nameEn,
-        searchText: searchTextOf(name, nameEn),
+        ...spellingsOf(name, nameEn),
         ...centre,
         rows: members,
       };

@@ -45,6 +45,16 @@ function findHeadings(text) {
   throw new Error(`The file has no row of column names. ${EXPECTED}`);
 }
 
+function splitRows(text, delimiter) {
+  try {
+    return split(text, { delimiter });
+  } catch (cause) {
+    throw new Error(`Row ${cause.records + 1}: a quotation mark is out of place or never closed.`, {
+      cause,
+    });
+  }
+}
+
 /** `{kind, rows}`. Each row has its cells as text, and `where` as a spreadsheet would number it. */
 export function readCsv(text) {
   const { delimiter, index, columns } = findHeadings(text);
@@ -54,7 +64,7 @@ export function readCsv(text) {
   const twice = columns.find((column, at) => column && columns.indexOf(column) < at);
   if (twice) throw new Error(`Row ${index + 1}: there are two columns for ${twice}.`);
 
-  const rows = split(text, { delimiter }).flatMap((record, at) => {
+  const rows = splitRows(text, delimiter).flatMap((record, at) => {
     const cells = record.map((cell) => cell.trim());
     if (at <= index || !cells.some(Boolean)) return [];
     const where = `Row ${at + 1}`;

@@ -38,9 +38,17 @@ function stopsOf(route, nodes) {
     });
 }
 
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new Error('The file is not valid JSON. The download may have been cut short.', { cause });
+  }
+}
+
 /** Station rows from an Overpass JSON export of route relations and their stops. */
 export function readOverpass(text) {
-  const { elements, remark } = JSON.parse(text);
+  const { elements, remark } = parseJson(text);
   if (!Array.isArray(elements))
     throw new Error('This JSON is not an Overpass export: it has no "elements".');
   // Overpass reports a timeout this way, beside the part that it had found.

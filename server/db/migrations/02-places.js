@@ -4,7 +4,9 @@ export const up = (db) =>
   sql`
     create table added_cities (
       name text primary key,
-      name_en text,
+      name_en text not null,
+      pinyin text collate "C" not null,
+      initials text not null,
       lat double precision not null,
       lng double precision not null
     );
@@ -22,11 +24,12 @@ export const up = (db) =>
       city text not null,
       name text not null,
       name_en text,
+      pinyin text collate "C" not null default '',
       search_text text not null default '',
       lat double precision not null,
       lng double precision not null
     );
-    create index on stations (city);
+    create index on stations (city, pinyin, id);
     create index on stations (lat, lng);
 
     create table line_stops (
@@ -44,9 +47,11 @@ export const up = (db) =>
       name text not null,
       name_en text,
       kind text not null default '',
+      pinyin text collate "C" not null default '',
       search_text text not null default '',
       lat double precision not null,
       lng double precision not null
     );
-    create index on landmarks (city);
+    create index on landmarks (city, pinyin, id);
+    create index on landmarks (lat, lng);
   `.execute(db);
