@@ -5,5 +5,6 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // The app has one light look; with the default, 'media', NativeWind throws on the web.
   darkMode: 'class',
-  theme: { extend: { colors } },
+  // Tailwind's reset colours placeholders with gray-400, which is too pale to read.
+  theme: { extend: { colors: { ...colors, gray: { 400: colors.muted } } } },
 };

@@ -13,6 +13,7 @@ const WEB_STYLE = {
   borderWidth: 0,
   borderRadius: 16,
   backgroundColor: 'transparent',
+  fontFamily: 'System',
   fontSize: 16,
 };
 

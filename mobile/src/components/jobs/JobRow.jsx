@@ -47,12 +47,12 @@ export function JobRow({ job, onPress, action, showCity }) {
         </View>
       </Pressable>
       {/* Beside the row's button, not in it: a screen reader cannot reach a button in a button. */}
-      <View className="flex-row items-center gap-2 pr-3.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 pr-3.5">
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={onPress}
-          className="flex-1 justify-center gap-1.5 self-stretch pl-16 pt-1.5 active:opacity-60"
+          className={`flex-1 justify-center gap-1.5 self-stretch pl-16 pt-1.5 active:opacity-60 ${job.tags?.length > 2 ? 'min-w-60' : ''}`}
         >
           <BenefitTags tags={job.tags} />
           {unavailable && <JobStatePill state={job.state} />}

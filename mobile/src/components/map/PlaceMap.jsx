@@ -15,7 +15,7 @@ export function PlaceMap({
   pins = NO_PINS,
   still,
   label,
-  className = 'h-48 rounded-2xl',
+  className = 'h-48 rounded-2xl border border-hairline',
   ...rest
 }) {
   const t = useT();

@@ -14,7 +14,9 @@ function OpenPointPicker({ onClose, onPick, city: givenCity, point: givenPoint, 
   const t = useT();
   const { placeName } = useFormat();
   const start = givenPoint?.lat == null ? undefined : givenPoint;
-  const [cityName, setCityName] = useState(givenCity || nearestCity(start ?? CITIES[0]).name);
+  const [cityName, setCityName] = useState(
+    givenCity || (start ? nearestCity(start) : CITIES[0]).name,
+  );
   const [choosingCity, setChoosingCity] = useState(false);
   // The map moves to a place that was looked up, and stays put under a tap.
   const [focus, setFocus] = useState(start);

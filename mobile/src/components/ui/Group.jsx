@@ -1,8 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
-import { Pressable, Switch, Text, View } from 'react-native';
+import { Platform, Pressable, Switch, Text, View } from 'react-native';
 import { colors } from '@/styles/colors';
+
+// The web's thumb overhangs its track, so there it is the thumb that turns dark.
+const ON_TRACK = Platform.OS === 'web' ? colors.outline : colors.ink;
 
 export function Group({ title, note, className = '', children }) {
   return (
@@ -35,9 +38,9 @@ function SwitchPicture({ on }) {
     <View aria-hidden inert style={{ pointerEvents: 'none' }}>
       <Switch
         value={on}
-        trackColor={{ false: colors.outline, true: colors.ink }}
+        trackColor={{ false: colors.outline, true: ON_TRACK }}
         thumbColor={colors.white}
-        activeThumbColor={colors.white}
+        activeThumbColor={colors.ink}
       />
     </View>
   );

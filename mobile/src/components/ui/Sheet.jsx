@@ -136,6 +136,8 @@ function OpenSheet({ onClose, dirty, ...content }) {
       stackBehavior="push"
       animationConfigs={MOTION}
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!dirty}
       backdropComponent={renderScrim}
       backgroundComponent={Backing}

@@ -7,7 +7,7 @@
 }
 .place-map > .leaflet-container {
   background: var(--land);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 .place-map-grid {
   background-image:
