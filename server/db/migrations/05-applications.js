@@ -23,6 +23,12 @@ export const up = (db) =>
       last_digest_at timestamptz,
       created_at timestamptz not null
     );
+    create index talent_by_refresh on seeker_profiles (coalesce(refreshed_at, created_at), user_id)
+      where visible_to_employers;
+    create index talent_by_city
+      on seeker_profiles (city, coalesce(refreshed_at, created_at), user_id)
+      where visible_to_employers;
+    create index on seeker_profiles (station_id) where station_id is not null;
 
     create table applications (
       id text collate "C" primary key,
@@ -40,4 +46,5 @@ export const up = (db) =>
     create index on applications (seeker_id, sent_at, id);
     create index on applications (job_id, sent_at, id);
     create index on applications (company_id, sent_at, id);
+    create index on applications (company_id, status, sent_at, id);
   `.execute(db);
