@@ -46,5 +46,7 @@ function project(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
+  // RTK Query's timers for unused data run for a minute after the last test.
+  forceExit: true,
   maxWorkers: '50%',
 };

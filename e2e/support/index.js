@@ -4,6 +4,7 @@ import { startProxy } from './proxy.js';
 
 export { expect };
 export * from './screens.js';
+export * from './signIn.js';
 
 const LOCALES = { en: 'en-US', zh: 'zh-CN' };
 

@@ -2,6 +2,7 @@ import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { clearCredentials } from '@/services/credentials';
+import { phone } from './phoneNotifications';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -12,6 +13,7 @@ let errors;
 
 beforeEach(async () => {
   await Promise.all([AsyncStorage.clear(), clearCredentials()]);
+  phone.reset();
   errors = [];
   jest.spyOn(console, 'error').mockImplementation((...parts) => {
     if (!OUTSIDE_ACT.test(parts[0])) errors.push(format(...parts));

@@ -55,3 +55,16 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./phoneNotifications').permissionsModule,
+);
+jest.mock(
+  'expo-notifications/build/NotificationScheduler',
+  () => require('./phoneNotifications').schedulerModule,
+);
+jest.mock(
+  'expo-notifications/build/NotificationsEmitterModule',
+  () => require('./phoneNotifications').emitterModule,
+);
