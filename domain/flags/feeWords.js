@@ -1,19 +1,20 @@
 import { anyOf } from './reading.js';
 
 // Fee words are matched against letters alone, so the English ones have no spaces.
-const PURPOSES =
+export const PURPOSES =
   anyOf(`培训 中介 介绍 报名 注册 登记 入职 上岗 体检 服装 工服 工装 工衣 制服 工作服 厂服 工牌 厂牌
   胸牌 胸卡 工卡 门禁卡 工本 办证 证件 健康证 考证 资料 材料 教材 建档 档案 办卡 制卡 开卡 面试 考试 试岗 试工
   入会 加盟 装备 被褥 进厂 入厂 安置 激活 实训 拜师 照相 名额 占位 职介 peixun zhongjie`);
-const ENGLISH_PURPOSES = anyOf(`training agency agent uniform medical registration application
+export const ENGLISH_PURPOSES =
+  anyOf(`training agency agent uniform medical registration application
   placement recruitment recruiting joining signup onboarding admin administration administrative
   processing membership entry enrolment enrollment equipment badge course introduction interview
   exam examination check checkup upfront broker brokerage`);
 
 /** Words that name a charge on a worker wherever they stand. */
 export const ALWAYS_A_FEE =
-  anyOf(`${PURPOSES}(?:的?费用|费|fei) [押压]金(?!额|融) 押jin ya金 yajin 保证金 诚意金
-  风险金 抵押款 担保金 履约金 意向金 培训贷 ${ENGLISH_PURPOSES}(?:fee|charge)s? deposits?
+  anyOf(`${PURPOSES}(?:的?费用|服务费|费|fei) [押压]金(?!额|融) 押jin ya金 yajin 保证金 诚意金
+  风险金 抵押款 担保金 履约金 意向金 培训贷 ${ENGLISH_PURPOSES}(?:fee|charge)s? (?:placement|agency)commission deposits?
   (?:surety|cash|security)bond cautionmoney`);
 
 /** Things that a worker may be made to pay for. They are a fee only where payment is asked. */
@@ -24,7 +25,7 @@ export const GOODS =
 
 /** Any other talk of money, which is a fee only where the worker is asked to pay it. */
 export const MONEY = anyOf(
-  '费用? 定金 订金 违约金 保障金 钱 fees? charges? costs? payments? money tuition',
+  '费用? 定金 订金 违约金 保障金 钱 金(?![额融牌属]) 成本 fees? charges? costs? payments? money tuition',
 );
 
 export const SUM = anyOf(
@@ -33,9 +34,11 @@ export const SUM = anyOf(
 
 /** Paying a sum, whatever it is called: 先交300元, "pay ¥200". */
 export const PAYING_A_SUM =
-  anyOf(`(?:[交缴]纳?|预付|先付|需付|充值|转账|转我|转|垫付|自带|自备|收取|先收|需支付|押)${SUM}(?:元|块|rmb)
-  (?:先[交付转]|[需须要]交|转我|给我转|押)(?:\\d{3,5}|[一二两三五][千百]) 发个?\\d{0,4}元?红包给我
-  (?:pay|transfer|send)(?:us|me)?(?:[¥$]\\d{1,7}|(?:rmb|cny)\\d{1,7}|\\d{1,7}(?:yuan|rmb|cny))`);
+  anyOf(`(?:[交缴]纳?|预付|先付|需付|充值|转账|转我|转|垫付|自带|自备|收取|先收|支付|押)${SUM}(?:元|块|rmb)
+  (?:先[付转]|[交缴]纳?|充值|转我|给我转|押)(?:\\d{3,5}|[一二两三五][千百])
+  [交缴]费 垫资 垫付货款 [押压][一半1]个?月的?工资 钱[转打发]给?我 带上?${SUM}[元块] 发个?\\d{0,4}元?红包给我
+  (?:transfer|send)(?:us|me)?(?:the)?money (?:hires|you|staff|applicants)(?:are|willbe)charged
+  (?:pay|transfer|send|bring)(?:us|me)?(?:[¥$]\\d{1,7}|(?:rmb|cny)\\d{1,7}|\\d{1,7}(?:yuan|rmb|cny))`);
 
 const beforeFee = (words) => new RegExp(`${anyOf(words)}$`);
 
@@ -47,3 +50,8 @@ export const NOT_A_FEE =
 
 /** Board and lodging cost money in honest jobs too. They count only if asked for in advance. */
 export const LIVING_COST = beforeFee('生活 伙食 宿 宿舍 房 床位');
+
+/** What comes before 金 in pay, insurance and other words. */
+export const NOT_A_SURETY = beforeFee(
+  '奖 积 佣 现 资 薪 老 基 黄 五 礼 一 二 钣 合 酬 租 险 保 全勤 慰问',
+);

@@ -1,6 +1,14 @@
 import { deniesNext } from './denial.js';
-import { AFTER, BEFORE, LIST_JOINER, REST_OF_LIST, WARNING } from './feeCues.js';
-import { ALWAYS_A_FEE, GOODS, LIVING_COST, MONEY, NOT_A_FEE, PAYING_A_SUM } from './feeWords.js';
+import { AFTER, BEFORE, CAUTION, LIST_JOINER, REST_OF_LIST, WARNING } from './feeCues.js';
+import {
+  ALWAYS_A_FEE,
+  GOODS,
+  LIVING_COST,
+  MONEY,
+  NOT_A_FEE,
+  NOT_A_SURETY,
+  PAYING_A_SUM,
+} from './feeWords.js';
 
 const MENTION = new RegExp([ALWAYS_A_FEE, PAYING_A_SUM, GOODS, MONEY].join('|'), 'g');
 const [CHARGED, DENIED, UNRELATED] = ['fee', 'fee_denied', null];
@@ -12,6 +20,7 @@ function readCue(cue, before) {
   return { affirmed: match !== null && !negated, negated };
 }
 
+const isPriced = ({ after }) => AFTER.price.test(after) || AFTER.barePrice.test(after);
 const isCovered = ({ before, after }) =>
   AFTER.waived.test(after) || readCue(BEFORE.covered, before).affirmed;
 // A deposit that comes back is still a fee.
@@ -33,7 +42,7 @@ function judgeFee(mention) {
   const asked = readCue(BEFORE.asked, before);
   const wholeList = { before, after: asked.affirmed ? after : after.replace(REST_OF_LIST, '') };
   if (isCovered(wholeList) || isReimbursed(mention)) return DENIED;
-  if (AFTER.price.test(after) || AFTER.barePrice.test(after)) return CHARGED;
+  if (isPriced(mention)) return CHARGED;
   if (AFTER.required.test(after) || AFTER.returned.test(after)) {
     return isPartOfTheWork(mention) ? UNRELATED : CHARGED;
   }
@@ -45,6 +54,7 @@ function judgeFee(mention) {
 function judgePayment(mention) {
   const { word, before, after } = mention;
   if (deniesNext(before)) return AFTER.orNoJob.test(after) ? CHARGED : DENIED;
+  if (mention.straddles || isWarning(mention)) return UNRELATED;
   const isEarned =
     !word.includes('收') && (BEFORE.employerPays.test(before) || AFTER.wageOrInsurance.test(after));
   return isEarned || isPartOfTheWork(mention) ? UNRELATED : CHARGED;
@@ -63,17 +73,20 @@ function judgeGoods(mention) {
 function judgeMoney(mention) {
   const { word, before, after, straddles, inDeniedList } = mention;
   if (straddles || (word.startsWith('费') && NOT_A_FEE.test(before))) return UNRELATED;
+  if (word === '金' && NOT_A_SURETY.test(before)) return UNRELATED;
+  // These words are too common to mean a fee just for standing by a denial or a price.
+  const isVague = ['钱', '金', '成本'].includes(word);
   const asked = readCue(BEFORE.asked, before);
   if (deniesNext(before) || asked.negated) {
     if (AFTER.orNoJob.test(after)) return CHARGED;
-    return word === '钱' ? UNRELATED : DENIED;
+    return isVague ? UNRELATED : DENIED;
   }
   if (LIVING_COST.test(before)) return BEFORE.inAdvance.test(before) ? CHARGED : UNRELATED;
   if (AFTER.workerPays.test(after)) return CHARGED;
   if (isCovered(mention) || isReimbursed(mention) || isPartOfTheWork(mention)) return UNRELATED;
-  if (word !== '钱' && AFTER.price.test(after) && !BEFORE.earnings.test(before)) return CHARGED;
+  if (!isVague && isPriced(mention) && !BEFORE.earnings.test(before)) return CHARGED;
   if (inDeniedList) return DENIED;
-  if (isWarning(mention)) return UNRELATED;
+  if (isWarning(mention) || CAUTION.test(before + after)) return UNRELATED;
   return asked.affirmed || AFTER.required.test(after) ? CHARGED : UNRELATED;
 }
 
@@ -101,7 +114,7 @@ export function findFees(reading) {
     const kind = judge({ ...mention, inDeniedList: denied && continuesList(denied, mention) });
     denied = kind === DENIED ? mention : null;
     if (kind)
-      flags.push({ ...(mention.word === '费' ? reading.widen(mention, 2) : mention), kind });
+      flags.push({ ...(mention.word.length === 1 ? reading.widen(mention, 2) : mention), kind });
   }
   return flags;
 }

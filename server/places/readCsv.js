@@ -65,7 +65,7 @@ export function readCsv(text) {
   if (twice) throw new Error(`Row ${index + 1}: there are two columns for ${twice}.`);
 
   const rows = splitRows(text, delimiter).flatMap((record, at) => {
-    const cells = record.map((cell) => cell.trim());
+    const cells = record.map((cell) => cell.replace(/\s+/g, ' ').trim());
     if (at <= index || !cells.some(Boolean)) return [];
     const where = `Row ${at + 1}`;
     if (cells.slice(columns.length).some(Boolean)) {

@@ -20,7 +20,7 @@ const LONGEST_NAME = 200;
 
 // No coordinate has thousands, so a comma in one is a decimal mark.
 const coordinate = (schema) =>
-  z.preprocess((cell) => String(cell).normalize('NFKC').replace(',', '.'), typedNumber(schema));
+  z.preprocess((cell) => foldText(String(cell)).replace(',', '.'), typedNumber(schema));
 
 // A city that is not known is added, but a misspelt English name must not become one.
 const city = text(LONGEST_NAME)
