@@ -1,0 +1,64 @@
+import * as Location from 'expo-location';
+import { findPosition, PERMISSION_WAIT_MS, POSITION_WAIT_MS } from '@/services/location';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const point = { lat: 31.23, lng: 121.47 };
+const never = () => new Promise(() => {});
+const agree = async () => true;
+const permissionIs = (status, canAskAgain = true) =>
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ status: 'granted' });
+  Location.getCurrentPositionAsync
+    .mockReset()
+    .mockResolvedValue({ coords: { latitude: point.lat, longitude: point.lng } });
+  permissionIs('undetermined');
+});
+afterEach(() => jest.useRealTimers());
+
+test('gives the position once the reason is accepted and the system allows it', async () => {
+  expect(await findPosition(agree)).toEqual({ point });
+});
+
+test('does not explain or ask again when already allowed', async () => {
+  permissionIs('granted');
+  expect(await findPosition(never)).toEqual({ point });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('declining the reason shows no system prompt', async () => {
+  expect(await findPosition(async () => false)).toEqual({ problem: 'refused' });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a refusal, now or for good, reads no position', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  expect(await findPosition(agree)).toEqual({ problem: 'refused' });
+  permissionIs('denied', false);
+  expect(await findPosition(agree)).toEqual({ problem: 'refused' });
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+test('a provider that fails is unavailable', async () => {
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('SERVICE_INVALID'));
+  expect(await findPosition(agree)).toEqual({ problem: 'unavailable' });
+});
+
+test.each([
+  ['getCurrentPositionAsync', POSITION_WAIT_MS],
+  ['requestForegroundPermissionsAsync', PERMISSION_WAIT_MS],
+])('%s that never answers ends as slow', async (call, waitMs) => {
+  Location[call].mockImplementation(never);
+  const outcome = findPosition(agree);
+  await jest.advanceTimersByTimeAsync(waitMs);
+  expect(await outcome).toEqual({ problem: 'slow' });
+});
