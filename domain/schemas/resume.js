@@ -69,25 +69,38 @@ const anySubset = (shape) =>
   );
 
 /** `now` gives the time, against which the seeker's age is judged. */
+const resumeFields = (now) => ({
+  name,
+  gender: z.enum(GENDERS).nullable(),
+  birthYear: birthYear(now),
+  city: city.nullable(),
+  stationId: id.nullable(),
+  categories,
+  payMin,
+  needsHousing: z.boolean(),
+  visibleToEmployers: z.boolean(),
+  experience: z.array(experienceEntry).max(RESUME_LIMITS.experiences),
+  summary: optionalText(LIMITS.summary)
+    .nullable()
+    .overwrite((summary) => summary ?? ''),
+});
+
 export const resumeChanges = (now) =>
   anySubset({
-    name,
-    gender: z.enum(GENDERS).nullable(),
-    birthYear: birthYear(now),
-    city: city.nullable(),
+    ...resumeFields(now),
     homeLat: latitude.nullable(),
     homeLng: longitude.nullable(),
-    stationId: id.nullable(),
-    categories,
-    payMin,
-    needsHousing: z.boolean(),
-    visibleToEmployers: z.boolean(),
     personalisedPicks: z.boolean(),
-    experience: z.array(experienceEntry).max(RESUME_LIMITS.experiences),
-    summary: optionalText(LIMITS.summary)
-      .nullable()
-      .overwrite((summary) => summary ?? ''),
   }).refine(...wholePoint('homeLat', 'homeLng'));
+
+/** A résumé can be saved half done, unless it is being completed in order to be sent. */
+export const resumeForm = (now, { mustBeComplete }) =>
+  z.object({
+    ...resumeFields(now),
+    lat: latitude.nullable(),
+    lng: longitude.nullable(),
+    ...(mustBeComplete && { name: text(RESUME_LIMITS.name), city, categories: categories.min(1) }),
+  });
 
 /** The whole subscription: what is left out is cleared. */
 export const subscriptionInput = z
@@ -142,7 +155,15 @@ export const ownResumeView = sharedResumeView.extend({
   homeLat: z.number().nullable(),
   homeLng: z.number().nullable(),
   stationId: z.string().nullable(),
-  station: z.object({ id: z.string(), name: z.string(), nameEn: z.string().nullable() }).nullable(),
+  station: z
+    .object({
+      id: z.string(),
+      name: z.string(),
+      nameEn: z.string().nullable(),
+      lat: z.number(),
+      lng: z.number(),
+    })
+    .nullable(),
   tags: z.array(z.string()),
   visibleToEmployers: z.boolean(),
   personalisedPicks: z.boolean(),

@@ -26,7 +26,7 @@ const EMPTY_PROFILE = {
 };
 
 const homeStation = sql`(
-  select json_build_object('id', id, 'name', name, 'nameEn', name_en)
+  select json_build_object('id', id, 'name', name, 'nameEn', name_en, 'lat', lat, 'lng', lng)
   from stations where id = seeker_profiles.station_id)`;
 
 /** An empty one for a seeker who has saved nothing yet. */

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/register</Text>;
-}
+export { RegisterScreen as default } from '@/components/resume/RegisterScreen';

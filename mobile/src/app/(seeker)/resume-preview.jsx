@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/resume-preview</Text>;
-}
+export { ResumePreviewScreen as default } from '@/components/resume/ResumePreviewScreen';

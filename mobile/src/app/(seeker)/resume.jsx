@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/resume</Text>;
-}
+export { ResumeScreen as default } from '@/components/resume/ResumeScreen';

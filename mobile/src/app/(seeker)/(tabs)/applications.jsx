@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/(tabs)/applications</Text>;
-}
+export { ApplicationsScreen as default } from '@/components/applications/ApplicationsScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/application/[id]</Text>;
-}
+export { ApplicationScreen as default } from '@/components/applications/ApplicationScreen';

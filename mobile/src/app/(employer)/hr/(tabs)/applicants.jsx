@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/(tabs)/applicants</Text>;
-}
+export { ApplicantsScreen as default } from '@/components/applicants/ApplicantsScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/(tabs)/talent</Text>;
-}
+export { TalentScreen as default } from '@/components/talent/TalentScreen';

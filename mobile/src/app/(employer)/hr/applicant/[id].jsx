@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/applicant/[id]</Text>;
-}
+export { ApplicantScreen as default } from '@/components/applicants/ApplicantScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/candidate/[userId]</Text>;
-}
+export { CandidateScreen as default } from '@/components/talent/CandidateScreen';
