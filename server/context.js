@@ -8,7 +8,8 @@ export async function openContext(settings, { clock = createClock() } = {}) {
   const log = createLog(settings.logLevel);
   const database = await openDatabase(settings, log);
   try {
-    await claimMode(database.db, settings.mode);
+    // Only a server has a mode. The other commands work on a database of either.
+    if (settings.mode) await claimMode(database.db, settings.mode);
   } catch (error) {
     await database.close();
     throw error;

@@ -7,31 +7,35 @@ import {
   verifyRequest,
 } from '../../domain/schemas/accounts.js';
 import { done } from '../../domain/schemas/fields.js';
+import { addressOf } from '../http/rateLimit.js';
 import { demoCodes } from './demoCodes.js';
+import { createRealCodes } from './realCodes.js';
 import { endSessions } from './sessions.js';
 import { chooseRole, describeUser, findOrCreateUser } from './users.js';
 
-const open = { access: 'public' };
 const inAnyState = { beforeAcceptance: true, whileDeleted: true };
 
 export default async function accountRoutes(app) {
-  const { db, clock } = app.context;
-  const codes = demoCodes;
+  const { db, write, clock, settings } = app.context;
+  const real = settings.mode === 'real';
+  const codes = real ? await createRealCodes(app) : demoCodes;
+  // Nobody is signed in on these calls, so real mode counts them by address.
+  const open = { config: { access: 'public' }, onRequest: real ? [app.countRequest] : [] };
 
   const withUser = async (tokens) => ({ ...tokens, user: await describeUser(db, tokens.userId) });
 
   app.post(
     '/auth/code',
-    { config: open, schema: { body: codeRequest, response: { 200: done } } },
-    async ({ body, ip }) => {
-      await codes.send(body.phone, ip);
+    { ...open, schema: { body: codeRequest, response: { 200: done } } },
+    async (request) => {
+      await codes.send(request.body.phone, addressOf(request));
       return { ok: true };
     },
   );
 
   app.post(
     '/auth/verify',
-    { config: open, schema: { body: verifyRequest, response: { 200: sessionView } } },
+    { ...open, schema: { body: verifyRequest, response: { 200: sessionView } } },
     async ({ body }) => {
       await codes.check(body.phone, body.code);
       const user = await findOrCreateUser(db, clock, body.phone);
@@ -41,7 +45,7 @@ export default async function accountRoutes(app) {
 
   app.post(
     '/auth/refresh',
-    { config: open, schema: { body: refreshRequest, response: { 200: sessionView } } },
+    { ...open, schema: { body: refreshRequest, response: { 200: sessionView } } },
     async ({ body }) => withUser(await app.sessions.refresh(body.refreshToken)),
   );
 
@@ -63,7 +67,7 @@ export default async function accountRoutes(app) {
     '/me/role',
     { schema: { body: roleRequest, response: { 200: userView } } },
     async ({ user, body }) => {
-      await chooseRole(db, user, body.role);
+      await write(chooseRole, user.id, body.role);
       return describeUser(db, user.id);
     },
   );

@@ -22,8 +22,10 @@ export async function endSessions(trx, { userId, sessionId }) {
   await publish(trx, 'session.ended', { userId, sessionId });
 }
 
+export const loadSigningKey = (db) => settleMeta(db, 'signing_key', randomToken());
+
 export async function createSessions({ db, clock }) {
-  const key = await settleMeta(db, 'signing_key', randomToken());
+  const key = await loadSigningKey(db);
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // Expiry is checked against the injected clock instead.
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });

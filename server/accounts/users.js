@@ -2,15 +2,14 @@ import { sql } from 'kysely';
 import { newId } from '../db/ids.js';
 import { ApiError } from '../http/errors.js';
 
-const ownsCompany = sql`exists (select from companies where owner_user_id = users.id)`;
+export const ownsCompany = sql`exists (select from companies where owner_user_id = users.id)`;
 
 const hasSubscription = sql`exists (
   select from seeker_profiles
   where user_id = users.id and city is not null and categories <> '{}')`;
 
-const hasUsedRole = sql`(
-  ${ownsCompany}
-  or exists (select from seeker_profiles where user_id = users.id)
+export const hasSeekerRecords = sql`(
+  exists (select from seeker_profiles where user_id = users.id)
   or exists (select from conversations where seeker_id = users.id))`;
 
 export const describeUser = (db, userId) =>
@@ -35,14 +34,21 @@ export const findOrCreateUser = (db, clock, phone) =>
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export async function chooseRole(db, user, role) {
+export async function chooseRole(trx, _clock, userId, role) {
+  // Waits for a first résumé, conversation or company that is being stored at this moment.
+  const user = await trx
+    .selectFrom('users')
+    .select('role')
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
   if (user.role === role) return;
   if (user.role === 'reviewer') throw new ApiError('wrong_role');
-  await db
+  await trx
     .updateTable('users')
     .set({ role })
-    .where('id', '=', user.id)
-    .where(sql`(role is null or not ${hasUsedRole})`)
+    .where('id', '=', userId)
+    .where(sql`(role is null or not (${ownsCompany} or ${hasSeekerRecords}))`)
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('role_locked'));
 }

@@ -9,10 +9,14 @@ export async function settleMeta(db, key, proposed) {
   return value;
 }
 
+const COMMANDS = { demo: 'city-jobs demo', real: 'city-jobs serve' };
+
 /** Demo mode signs anyone in, so it must never open real people's data, nor lend them its own. */
 export async function claimMode(db, mode) {
   const owner = await settleMeta(db, 'mode', mode);
-  if (owner !== mode) {
-    throw new Error(`This database was made in ${owner} mode and cannot be used in ${mode} mode.`);
-  }
+  if (owner === mode) return;
+  throw new Error(
+    `This database was made in ${owner} mode and cannot be used in ${mode} mode. ` +
+      `Run "${COMMANDS[owner]}", or name another DATA_DIR or DATABASE_URL.`,
+  );
 }

@@ -1,6 +1,8 @@
+import { STATUS_CODES } from 'node:http';
 import fp from 'fastify-plugin';
 import { ERRORS } from '../../domain/errors/index.js';
 import { describeIssue, problem } from '../../domain/schemas/problems.js';
+import { isConnectionLoss } from '../db/postgres.js';
 import { languageOf } from './language.js';
 
 const MOST_FIELDS = 20;
@@ -40,7 +42,7 @@ function toApiError(error, request) {
   if (error.statusCode === 404) return notFound();
   if (error.statusCode < 500) return new ApiError('malformed_request');
   request.log.error({ req: request, err: error }, 'request failed');
-  return new ApiError('server_error');
+  return new ApiError(isConnectionLoss(error) ? 'unreachable' : 'server_error');
 }
 
 export function answerError(error, request, reply) {
@@ -48,6 +50,21 @@ export function answerError(error, request, reply) {
   const { retryAfterSeconds } = refusal.details;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.code(refusal.statusCode).send(refusal.toBody(languageOf(request)));
+}
+
+/** For what fails before it is a request, such as an address or headers past Node's 16 KB. */
+export function answerUnreadable(error, socket) {
+  if (!socket.writable) return socket.destroy();
+  const tooLong = error.code === 'HPE_HEADER_OVERFLOW';
+  const refusal = new ApiError(tooLong ? 'headers_too_large' : 'malformed_request');
+  const body = JSON.stringify(refusal.toBody('en'));
+  const head = [
+    `HTTP/1.1 ${refusal.statusCode} ${STATUS_CODES[refusal.statusCode]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  socket.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => socket.destroy());
 }
 
 export const errorHandling = fp(async (app) => {

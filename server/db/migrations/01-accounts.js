@@ -26,4 +26,15 @@ export const up = (db) =>
       expires_at timestamptz not null
     );
     create index on sessions (user_id);
+
+    create table sign_in_codes (
+      id text collate "C" primary key,
+      phone_hash text collate "C" not null,
+      address_hash text collate "C" not null,
+      code_hash text,
+      tries integer not null default 0,
+      sent_at timestamptz not null
+    );
+    create index on sign_in_codes (phone_hash, sent_at);
+    create index on sign_in_codes (address_hash, sent_at);
   `.execute(db);
