@@ -91,7 +91,9 @@ export async function describeConversation(db, userId, id) {
 export async function listConversations(db, { id: userId, role }, page) {
   const query = selectDescribed(db)
     .where(ID_COLUMN[role], '=', userId)
-    .where((eb) => eb('conversations.lastSeq', '>', 0).or(`conversations.${role}Opened`, '=', true));
+    .where((eb) =>
+      eb('conversations.lastSeq', '>', 0).or(`conversations.${role}Opened`, '=', true),
+    );
   const order = { by: 'conversations.lastMessageAt', tie: 'conversations.id' };
   return mapPage(await pageByTime(query, order, page), (row) => describeFor(userId, row));
 }

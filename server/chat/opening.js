@@ -14,7 +14,10 @@ async function admitSeeker(trx, seekerId, { jobId }) {
 
 async function admitEmployer(trx, employerUserId, { jobId, seekerId }) {
   if (!seekerId) {
-    throw invalidField('seekerId', { zh: '请选择一位求职者。', en: 'Name the seeker to write to.' });
+    throw invalidField('seekerId', {
+      zh: '请选择一位求职者。',
+      en: 'Name the seeker to write to.',
+    });
   }
   const found = await selectJobsWithCompany(trx)
     .where('jobs.id', '=', jobId)
