@@ -61,7 +61,8 @@ const STORE_MESSAGE = `
 
 function toValues(clock, senderId, { conversationId, clientId = null, kind = 'text', text }) {
   const [id, sentAt] = [newId(), clock.now()];
-  const flags = JSON.stringify(flagMessage(text).map(({ kind, text }) => ({ kind, text })));
+  const [fee] = flagMessage(text);
+  const flags = JSON.stringify(fee ? [{ kind: fee.kind, text: fee.text }] : []);
   const message = JSON.stringify({ id, senderId, clientId, kind, text, sentAt });
   const announced = Buffer.byteLength(message + flags) <= LARGEST_ANNOUNCED_BYTES ? message : null;
   return [conversationId, senderId, id, clientId, kind, text, flags, sentAt, announced];
