@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
 import { newId } from '../db/ids.js';
+import { pageByTime } from '../db/paging.js';
+import { COMPANY_NAME } from './registry/holding.js';
 
 const DATA_BY_OCCASION = {
   application: 'resume',
@@ -20,3 +23,14 @@ export const recordDisclosure = (trx, clock, { seekerId, companyId, occasion }) 
       at: clock.now(),
     })
     .execute();
+
+export const listDisclosures = (db, seekerId, page) =>
+  pageByTime(
+    db
+      .selectFrom('disclosures')
+      .select(['id', 'data', 'occasion', 'at'])
+      .select(sql`json_build_object('id', company_id, 'name', ${COMPANY_NAME})`.as('company'))
+      .where('seekerId', '=', seekerId),
+    { by: 'at', tie: 'id' },
+    page,
+  );

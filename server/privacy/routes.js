@@ -1,31 +1,41 @@
-import * as z from 'zod';
+import { inLanguage } from '../../domain/privacy/lists.js';
 import { userView } from '../../domain/schemas/accounts.js';
-import { text } from '../../domain/schemas/fields.js';
+import { acceptRequest, listsQuery, listsView } from '../../domain/schemas/privacy.js';
 import { describeUser } from '../accounts/users.js';
+import { languageOf } from '../http/language.js';
+import { settleLists } from './publish.js';
+import { acceptVersion, loadLists } from './versions.js';
 
 export default async function privacyRoutes(app) {
-  const { db, clock } = app.context;
-  const lists = { version: '1', collected: [], shared: [] };
-  await db
-    .insertInto('privacyVersions')
-    .values({ version: lists.version, position: 1, lists, publishedAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const { db, write, settings } = app.context;
+  const operator = {
+    name: settings.operator.name ?? null,
+    contact: settings.operator.contact ?? null,
+  };
+  await write(settleLists);
 
-  app.get('/privacy', { config: { access: 'public' } }, () => lists);
+  app.get(
+    '/privacy',
+    {
+      config: { access: 'public' },
+      schema: { querystring: listsQuery, response: { 200: listsView } },
+    },
+    async (request, reply) => {
+      const { version, languages } = request.query;
+      const lists = { ...(await loadLists(db, version)), operator };
+      reply.header('vary', 'accept-language').header('cache-control', 'no-cache');
+      return languages === 'both' ? lists : inLanguage(lists, languageOf(request));
+    },
+  );
 
   app.post(
     '/privacy/accept',
     {
-      config: { beforeAcceptance: true },
-      schema: { body: z.object({ version: text(64) }), response: { 200: userView } },
+      config: { beforeAcceptance: true, whileDeleted: true },
+      schema: { body: acceptRequest, response: { 200: userView } },
     },
     async ({ user, body }) => {
-      await db
-        .updateTable('users')
-        .set({ privacyAcceptedVersion: body.version })
-        .where('id', '=', user.id)
-        .execute();
+      await write(acceptVersion, user.id, body.version);
       return describeUser(db, user.id);
     },
   );

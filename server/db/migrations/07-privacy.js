@@ -6,6 +6,7 @@ export const up = (db) =>
       version text primary key,
       position integer not null unique,
       lists jsonb not null,
+      built_in boolean not null default false,
       published_at timestamptz not null
     );
 
@@ -25,4 +26,9 @@ export const up = (db) =>
       at timestamptz not null
     );
     create index on disclosures (seeker_id, at, id);
+
+    -- The export and the purge find a person's rows through these.
+    create index on reports (job_id);
+    create index on audit_log (reviewer_id, at, id);
+    create index on audit_log (report_id) where report_id is not null;
   `.execute(db);

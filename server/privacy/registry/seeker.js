@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import { COMPANY_NAME, DELETE, JOB_TITLE, ownedThrough } from './holding.js';
+
+const profilePart = (key, columns, row = key) => ({
+  row,
+  group: key,
+  table: 'seekerProfiles',
+  of: ownedThrough('userId'),
+  order: ['userId'],
+  columns,
+  erase: DELETE,
+});
+
+export const seeker = [
+  profilePart('wishes', [
+    'userId',
+    'categories',
+    'city',
+    'payMin',
+    'needsHousing',
+    'tags',
+    'personalisedPicks',
+    'visibleToEmployers',
+    'createdAt',
+  ]),
+  profilePart('resume', ['name', 'gender', 'birthYear', 'experience', 'summary', 'refreshedAt']),
+  {
+    ...profilePart('home', ['homeLat', 'homeLng', 'stationId']),
+    labels: [sql`(select name from stations where id = station_id)`.as('station')],
+  },
+  profilePart('digest', ['lastDigestAt'], 'notifications'),
+  {
+    row: 'notifications',
+    group: 'pushToken',
+    table: 'users',
+    of: ownedThrough('id'),
+    order: ['id'],
+    columns: ['pushToken'],
+    erase: { pushToken: null },
+  },
+  {
+    row: 'applications',
+    group: 'applications',
+    table: 'applications',
+    of: ownedThrough('seekerId'),
+    order: ['sentAt', 'id'],
+    columns: ['id', 'seekerId', 'jobId', 'companyId', 'status', 'sentAt', 'resumeSnapshot'],
+    exportOnly: ['jobSnapshot', 'timeline', 'updatedAt'],
+    labels: [JOB_TITLE, COMPANY_NAME.as('company')],
+    erase: { resumeSnapshot: null },
+  },
+  {
+    row: 'saved_jobs',
+    group: 'savedJobs',
+    table: 'savedJobs',
+    of: ownedThrough('seekerId'),
+    order: ['savedAt', 'jobId'],
+    columns: ['seekerId', 'jobId', 'savedAt'],
+    labels: [JOB_TITLE],
+    erase: DELETE,
+  },
+  {
+    row: 'reports',
+    group: 'reports',
+    table: 'reports',
+    of: ownedThrough('reporterId'),
+    order: ['createdAt', 'id'],
+    columns: ['id', 'reporterId', 'jobId', 'reason', 'note', 'status', 'createdAt'],
+    exportOnly: ['jobSnapshot'],
+    labels: [JOB_TITLE],
+    erase: { note: '' },
+  },
+  {
+    row: 'reports',
+    // A reviewer's reason for a takedown may quote the report's note.
+    table: 'auditLog',
+    of: (userId) => sql`report_id in (select id from reports where reporter_id = ${userId})`,
+    withheld: ['reason'],
+    erase: { reason: null },
+  },
+  {
+    row: 'disclosures',
+    group: 'disclosures',
+    table: 'disclosures',
+    of: ownedThrough('seekerId'),
+    order: ['at', 'id'],
+    columns: ['id', 'seekerId', 'companyId', 'data', 'occasion', 'at'],
+    labels: [COMPANY_NAME.as('company')],
+    erase: DELETE,
+  },
+];
