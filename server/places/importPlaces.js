@@ -82,8 +82,17 @@ async function storeLines(trx, rows, cities, stationIdOf) {
   return lines.length;
 }
 
+/** Each station's lines, in a form that compares with `===`. */
+async function loadLinesByStation(trx) {
+  const { rows } = await sql`
+    select station_id, string_agg(distinct line_id, ',' order by line_id) as lines
+    from line_stops group by station_id`.execute(trx);
+  return new Map(rows.map(({ stationId, lines }) => [stationId, lines]));
+}
+
 async function storeStations(trx, rows, cities) {
   const stored = await storedIn(trx, 'stations', cities);
+  const linesBefore = await loadLinesByStation(trx);
   const merged = mergeRows(rows, stored);
   const stationIdOf = new Map(merged.flatMap(({ id, rows: own }) => own.map((row) => [row, id])));
   const stations = merged.map(({ rows: _rows, ...station }) => station);
@@ -91,8 +100,10 @@ async function storeStations(trx, rows, cities) {
   const lines = await storeLines(trx, rows, cities, stationIdOf);
 
   const before = new Map(stored.map((station) => [station.id, station]));
+  const linesNow = await loadLinesByStation(trx);
   const altered = stations.filter(
     (station) =>
+      linesBefore.get(station.id) !== linesNow.get(station.id) ||
       changedFields(before.get(station.id) ?? station, station, ['name', 'nameEn', 'lat', 'lng'])
         .length > 0,
   );

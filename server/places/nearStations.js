@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { distanceKm, STATION_RADIUS_KM } from '../../domain/distance.js';
-import { syncListings } from '../listings/syncListings.js';
+import { syncListingStations } from '../listings/syncListings.js';
 import { groupBy } from './groupBy.js';
 
 // More than the station radius, in latitude or longitude, anywhere in China.
@@ -40,7 +40,7 @@ export async function loadStationFinder(db) {
 
 /**
  * Brings every job's stations, and its listing, up to date. `alteredIds` are the stations that
- * kept their id but moved or were renamed. Gives the number of jobs that changed.
+ * kept their id but moved, were renamed or changed lines. Gives the number of jobs that changed.
  */
 export async function refreshNearStations(trx, alteredIds) {
   const findNear = await loadStationFinder(trx);
@@ -70,7 +70,7 @@ export async function refreshNearStations(trx, alteredIds) {
       update jobs set near_station_ids = fresh.near
       from json_to_recordset(${JSON.stringify(updates)}::text::json) as fresh (id text, near text[])
       where jobs.id = fresh.id`.execute(trx);
-    await syncListings(trx, { jobIds: updates.map(({ id }) => id) });
+    await syncListingStations(trx, { jobIds: updates.map(({ id }) => id) });
     changed += updates.length;
   }
 }

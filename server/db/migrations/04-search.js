@@ -3,10 +3,51 @@ import { sql } from 'kysely';
 export const up = (db) =>
   sql`
     create extension if not exists cube;
-    create extension if not exists btree_gin;
     create extension if not exists btree_gist;
 
-    create table listings (job_id text collate "C" primary key references jobs);
+    -- One row for each findable job, derived from its approved text by syncListings.
+    create table listings (
+      job_id text collate "C" primary key,
+      published_ms double precision not null,
+      monthly_max double precision not null,
+      category smallint not null,
+      tags integer not null,
+      city text collate "C" not null,
+      point cube not null,
+      title text collate "C" not null,
+      words text collate "C" not null,
+      card text not null,
+      station text not null,
+      scoring text not null,
+      keys tsvector not null
+    ) with (toast_tuple_target = 4080);
+    -- The planner is never asked to estimate these, and analysing them is slow.
+    alter table listings alter keys set statistics 0, alter words set statistics 0,
+      alter card set statistics 0, alter scoring set statistics 0;
+    create index listings_newest on listings (published_ms, job_id)
+      include (category, tags, monthly_max, title);
+    create index listings_newest_in_city on listings (city, published_ms, job_id)
+      include (category, tags, monthly_max, title);
+    create index listings_newest_in_category on listings (city, category, published_ms, job_id)
+      include (tags, monthly_max);
+    create index listings_nearest on listings using gist (point)
+      include (job_id, tags, monthly_max);
+    create index listings_nearest_in_category on listings using gist (category, point)
+      include (job_id, tags, monthly_max, city);
+    create index listings_keys on listings using gin (keys);
+
+    -- Each listing's distance to the nearest station of every line that it is near.
+    create table line_listings (
+      chord_km double precision not null,
+      monthly_max double precision not null,
+      tags integer not null,
+      category smallint not null,
+      job_id text collate "C" not null,
+      line_id text collate "C" not null,
+      primary key (job_id, line_id)
+    );
+    create index line_listings_nearest on line_listings (line_id, chord_km, job_id)
+      include (category, tags, monthly_max);
 
     create table saved_jobs (
       seeker_id text collate "C" not null references users,
@@ -14,4 +55,5 @@ export const up = (db) =>
       saved_at timestamptz not null,
       primary key (seeker_id, job_id)
     );
+    create index on saved_jobs (seeker_id, saved_at, job_id);
   `.execute(db);

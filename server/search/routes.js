@@ -1,0 +1,16 @@
+import { listOf } from '../../domain/schemas/fields.js';
+import { jobCardView, searchQuery } from '../../domain/schemas/search.js';
+import { createSearch } from './searchJobs.js';
+
+export default async function searchRoutes(app) {
+  const searchJobs = createSearch(app.context);
+
+  app.get(
+    '/jobs/search',
+    { schema: { querystring: searchQuery, response: { 200: listOf(jobCardView) } } },
+    async ({ user, query }, reply) => {
+      const json = await searchJobs(user.id, query);
+      return reply.type('application/json').send(json);
+    },
+  );
+}
