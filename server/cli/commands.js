@@ -70,8 +70,9 @@ export async function privacyPublish(file) {
   await access(file);
   const { publishLists } = await import('../privacy/publish.js');
   await onDatabase(openContext, async (context) => {
-    const { version } = await publishLists(context, file);
-    return `Version ${version} is the current one. Everyone must accept it before going on.`;
+    const { version, changed } = await publishLists(context, file);
+    if (!changed) return `Version ${version} is the current one already.`;
+    return `Version ${version} is now the current one. Everyone must accept it before going on.`;
   });
 }
 

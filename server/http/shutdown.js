@@ -8,10 +8,7 @@ export default fp(async (app) => {
   app.addHook('preClose', async () => {
     // A connection that has just been answered would otherwise stay for its keep-alive time.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
-    const deadline = setTimeout(() => {
-      app.server.closeAllConnections();
-      app.websocketServer.clients.forEach((socket) => socket.terminate());
-    }, DRAIN_MS).unref();
+    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
     app.server.once('close', () => {
       clearInterval(sweep);
       clearTimeout(deadline);

@@ -60,7 +60,7 @@ async function fillTables(trx, lines) {
     if (end) {
       for (const { name, value } of counters)
         await sql`select setval(${name}, ${value})`.execute(trx);
-      return;
+      continue;
     }
     // Only the database's own names and types reach the SQL, never the file's.
     const target = tables.find((known) => isDeepStrictEqual(known, { table, columns }));
