@@ -68,3 +68,16 @@ test('the reviewer finds clean and flagged items, each company with its licence'
     assert.ok((await reviewer.get(licenceImageUrl)).length > 1000);
   }
 });
+
+test('applicants, a question and a report are waiting, none of them from the ready seeker', async () => {
+  const employer = await server.signIn(DEMO_PHONES.employer);
+  const seeker = await server.signIn(DEMO_PHONES.seeker);
+  assert.equal(await count('applications'), 3);
+  assert.deepEqual(
+    (await employer.all('/conversations')).map(({ unreadCount }) => unreadCount),
+    [1],
+  );
+  assert.equal((await (await server.reviewer()).all('/review/reports')).length, 1);
+  assert.deepEqual(await seeker.all('/applications'), []);
+  assert.ok((await seeker.get('/jobs/picks')).items.length > 0);
+});
