@@ -8,6 +8,7 @@ import {
 } from '../../domain/schemas/accounts.js';
 import { done } from '../../domain/schemas/fields.js';
 import { addressOf } from '../http/rateLimit.js';
+import { purgeIfDue } from '../privacy/purge.js';
 import { demoCodes } from './demoCodes.js';
 import { createRealCodes } from './realCodes.js';
 import { endSessions } from './sessions.js';
@@ -38,6 +39,7 @@ export default async function accountRoutes(app) {
     { ...open, schema: { body: verifyRequest, response: { 200: sessionView } } },
     async ({ body }) => {
       await codes.check(body.phone, body.code);
+      await purgeIfDue(app.context, body.phone);
       const user = await findOrCreateUser(db, clock, body.phone);
       return withUser(await app.sessions.start(user.id));
     },

@@ -8,6 +8,7 @@ import { createLog } from '../log.js';
 import { openBackup, writeBackup } from '../operations/backupFile.js';
 import { dumpDatabase } from '../operations/dump.js';
 import { loadDatabase } from '../operations/load.js';
+import { purgeIfDue } from '../privacy/purge.js';
 import { readSettings } from '../settings.js';
 
 /** Runs `work` on the database that the settings name, and prints what it says. */
@@ -41,8 +42,9 @@ function readPhone(words) {
 
 export function reviewerAdd(words) {
   const phone = readPhone(words);
-  return onDatabase(openContext, async ({ write }) => {
-    const isNew = await write(addReviewer, phone);
+  return onDatabase(openContext, async (context) => {
+    await purgeIfDue(context, phone);
+    const isNew = await context.write(addReviewer, phone);
     return `${phone} is ${isNew ? 'now' : 'already'} a reviewer.`;
   });
 }

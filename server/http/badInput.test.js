@@ -5,7 +5,13 @@ import { DEMO_CODE } from '../../domain/schemas/accounts.js';
 import { encodeCursor } from '../db/paging.js';
 import { listTables } from '../operations/catalogue.js';
 import { BAD_VALUES, exampleOf, jsonSchemaOf, spoil } from '../testing/badValues.js';
-import { companyDetails, jobDetails, newPhone } from '../testing/fixtures.js';
+import {
+  companyDetails,
+  jobDetails,
+  newPhone,
+  photoForm,
+  plainPhoto,
+} from '../testing/fixtures.js';
 import { setScene } from '../testing/scene.js';
 import { serverForFile } from '../testing/serverForFile.js';
 import { openSocket } from '../testing/socket.js';
@@ -22,6 +28,7 @@ const readStamps = server.context.prepare(`select ${tableStamps}`);
 const anyText = fc.string({ unit: 'binary' });
 const anyValue = fc.oneof(fc.constantFrom(...BAD_VALUES), anyText, fc.double(), fc.jsonValue());
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? ''));
+const asParameter = (value) => [value].flat().map(asText).join();
 
 /** The record that a route's parameter names, by the words in its address. */
 function idFor(url, scene) {
@@ -41,14 +48,14 @@ function idFor(url, scene) {
 }
 
 /** Good values for the fields around the bad one, so that it gets as far as it can. */
-function goodValues(url, { seeker, employer, job }) {
+function goodValues(url, { seeker, employer, job, secondJob }) {
   const { licenceImageUrl, revision } = employer.company;
   const common = { phone: newPhone(), code: DEMO_CODE, refreshToken: seeker.refreshToken };
   const { city, lat, lng } = job;
   if (/^\/jobs(\/:id)?$/.test(url)) return jobDetails();
   if (url.startsWith('/companies')) return companyDetails({ licenceImageUrl });
-  if (/^\/(map|jobs\/search)$/.test(url)) return { lat, lng, radiusKm: 3 };
-  return { ...common, city, revision, jobId: job.id, reason: '理由' };
+  if (/^\/(map|jobs\/search)$/.test(url)) return { lat, lng, radiusKm: 3, q: '仓库' };
+  return { ...common, city, revision, jobId: secondJob.id, reason: '理由' };
 }
 
 /** The position in a real cursor of this list, with each of its values spoiled in turn. */
@@ -66,10 +73,16 @@ async function spoiledCursors(send, query) {
 
 let scene;
 
-async function attack({ method, url, config, schema }) {
+async function tryBadInput({ method, url, config, schema }) {
   scene ??= await setScene(server);
-  const person = scene[Array.isArray(config.access) ? config.access[0] : 'seeker'];
   const known = goodValues(url, scene);
+  let person = scene[Array.isArray(config.access) ? config.access[0] : 'seeker'];
+  if (url === '/companies') {
+    // An employer who has a company is refused before any field is used.
+    person = await server.signIn(newPhone(), { role: 'employer' });
+    const photo = photoForm(await plainPhoto().toBuffer());
+    Object.assign(known, await person.post('/uploads/licence', photo));
+  }
   const shapes = { query: jsonSchemaOf(schema.querystring), body: jsonSchemaOf(schema.body) };
   const good = {
     id: idFor(url, scene),
@@ -81,7 +94,7 @@ async function attack({ method, url, config, schema }) {
     const { id, query, body } = { ...good, ...changes };
     const path = url.replace(/:\w+|\*/g, () => encodeURIComponent(asText(id).toWellFormed()));
     const pairs = Object.entries(query ?? {}).filter(([, value]) => value !== undefined);
-    const search = new URLSearchParams(pairs.map(([name, value]) => [name, asText(value)]));
+    const search = new URLSearchParams(pairs.map(([name, value]) => [name, asParameter(value)]));
     return person.call(method, `${path}?${search}`, method === 'GET' ? undefined : body);
   }
 
@@ -120,7 +133,7 @@ async function attack({ method, url, config, schema }) {
 
 for (const route of server.app.routeTable.filter(({ config }) => !config.tokenInQuery)) {
   test(`${route.method} ${route.url} meets bad input with no 500, and stores nothing it refuses`, () =>
-    attack(route));
+    tryBadInput(route));
 }
 
 test('the socket answers every bad frame and stays open', async () => {
