@@ -1,5 +1,6 @@
 import { createReadStream, createWriteStream, existsSync, statSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { access, constants, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { putInPlace } from '../db/durableFiles.js';
@@ -44,6 +45,7 @@ async function refuseToOverwriteOthers(file) {
 /** An earlier backup at `file` is replaced only once the new one is whole and on the disk. */
 export async function writeBackup(file, dump) {
   if (existsSync(file) && !statSync(file).isFile()) throw new Error(`${file} is not a plain file.`);
+  await access(dirname(file), constants.W_OK);
   await refuseToOverwriteOthers(file);
   const draft = `${file}.${process.pid}.part`;
   try {
