@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>delete-account</Text>;
-}
+export { DeleteAccountScreen as default } from '@/components/privacy/DeleteAccountScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>privacy</Text>;
-}
+export { PrivacyScreen as default } from '@/components/privacy/PrivacyScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>restore</Text>;
-}
+export { RestoreScreen as default } from '@/components/privacy/RestoreScreen';

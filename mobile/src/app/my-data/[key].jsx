@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>my-data/[key]</Text>;
-}
+export { MyDataScreen as default } from '@/components/privacy/MyDataScreen';
