@@ -22,8 +22,8 @@ export const shared = [
     purpose: { zh: '让企业主动联系你', en: 'So that they can write to you first' },
     how: IN_THE_APP,
     when: {
-      zh: '仅在你打开“对企业可见”后，默认关闭',
-      en: 'Only while you have “Visible to employers” on. It starts off',
+      zh: '仅在你打开“让企业找到我”后，默认关闭',
+      en: 'Only while you have “Let employers find me” on. It starts off',
     },
   },
   {

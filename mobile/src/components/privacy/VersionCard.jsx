@@ -6,10 +6,7 @@ export function VersionCard({ lists: { version, publishedAt, operator }, accepte
   const format = useFormat();
   return (
     <Card className="py-2.5">
-      <DetailRow
-        label={t('privacy.version')}
-        value={`${version} · ${format.date(publishedAt)}`}
-      />
+      <DetailRow label={t('privacy.version')} value={`${version} · ${format.date(publishedAt)}`} />
       {/* Only a demo can run without naming its operator. */}
       <DetailRow label={t('privacy.operator')} value={operator.name ?? t('privacy.demoOperator')} />
       <DetailRow
