@@ -39,7 +39,8 @@ function ConsentOverlay({ step, version, listsQuery, lastAccepted }) {
       aria-label={t('settings.privacyLists')}
       onRequestClose={back}
     >
-      <View className="flex-1 items-center bg-ink-raised">
+      {/* Takes the focus that a browser would otherwise give to the first button. */}
+      <View tabIndex={-1} className="flex-1 items-center bg-ink-raised web:outline-none">
         <View className="w-full flex-1 web:max-w-[480px]">
           <OverlayProvider>
             {step === 'record' ? <RecordAcceptance version={version} /> : pages[page]}

@@ -80,7 +80,11 @@ function HeldData({ rowKey }) {
       )}
       {isOwnRow && EDITOR_BY_ROW[rowKey] && (
         <Group>
-          <LinkRow icon={Pencil} label={t('privacy.myData.change')} href={EDITOR_BY_ROW[rowKey]} />
+          <LinkRow
+            icon={Pencil}
+            label={t(row.required ? 'common.edit' : 'privacy.myData.change')}
+            href={EDITOR_BY_ROW[rowKey]}
+          />
         </Group>
       )}
     </>
