@@ -30,10 +30,11 @@ function matching(query, typed = '') {
 
 export async function listCities(db, cities, paging) {
   const page = await pageByOffset(paging, (offset, count) => cities.slice(offset, offset + count));
+  // min() is one index probe, where EXISTS scans the whole table for a city that has no places.
+  const has = (table) =>
+    sql`(select min(pinyin) from ${sql.table(table)} where city = name_asked) is not null`;
   const { rows } = await sql`
-    select
-      exists (select from stations where city = name_asked) as has_metro,
-      exists (select from landmarks where city = name_asked) as has_landmarks
+    select ${has('stations')} as has_metro, ${has('landmarks')} as has_landmarks
     from unnest(${page.items.map(({ name }) => name)}::text[]) with ordinality as asked (name_asked, at)
     order by at`.execute(db);
   return { ...page, items: page.items.map((city, at) => ({ ...city, ...rows[at] })) };

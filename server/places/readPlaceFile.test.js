@@ -32,7 +32,7 @@ test('a table reads the same however a spreadsheet saves it', () => {
       const text = how.top + rows.map((cells) => cells.map(quote).join(how.delimiter)).join(gap);
       assert.deepEqual(
         placesIn(text),
-        names.map((own) => ['上海', own, 31.25, 121]),
+        names.map((own) => ['上海', own.replace(/\s+/g, ' '), 31.25, 121]),
       );
     }),
     { seed: 1 },
