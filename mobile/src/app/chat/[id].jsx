@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>chat/[id]</Text>;
-}
+export { ThreadScreen as default } from '@/components/chat/ThreadScreen';

@@ -1,1 +1,3 @@
-export const useUnreadTotal = () => 0;
+import { useGetUnreadTotalQuery } from '@/store/chatApi';
+
+export const useUnreadTotal = () => useGetUnreadTotalQuery().data?.total ?? 0;

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/(tabs)/messages</Text>;
-}
+export { MessagesScreen as default } from '@/components/chat/MessagesScreen';
