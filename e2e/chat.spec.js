@@ -39,7 +39,9 @@ test('Acceptance check 10: Chat', async ({ server, person }) => {
   await expect(rows(hr)).toContainText(['Is housing provided?']);
   await expect(hr.getByRole('alert')).toHaveText('New message: Is housing provided?');
   await checkScreen(hr, 'messages');
-  expect(hr.network.calls.filter((call) => /^GET \/conversations\/(?!unread)/.test(call))).toEqual([]);
+  expect(hr.network.calls.filter((call) => /^GET \/conversations\/(?!unread)/.test(call))).toEqual(
+    [],
+  );
 
   await rows(hr).click();
   await expect(marks(seeker, 'Read')).toBeVisible();
@@ -53,7 +55,10 @@ test('Acceptance check 10: Chat', async ({ server, person }) => {
   await expect(tab(hr, 'Messages')).toHaveAccessibleName('Messages');
 });
 
-test('messages written on a cut line survive a reload and arrive once', async ({ server, person }) => {
+test('messages written on a cut line survive a reload and arrive once', async ({
+  server,
+  person,
+}) => {
   const { seeker, employer, id, path, employerSocket } = await ongoingChat(server);
   const page = await person(seeker, `/chat/${id}`);
   const hr = await person(employer, `/chat/${id}`);
@@ -99,7 +104,10 @@ test('a reconnection renews the token and learns what it missed', async ({ serve
   await expect(bubbles(page)).toHaveCount(2);
 });
 
-test('a 5,000-message thread opens with one page, and scrolls into older ones', async ({ server, person }) => {
+test('a 5,000-message thread opens with one page, and scrolls into older ones', async ({
+  server,
+  person,
+}) => {
   const { seeker, employer, id, employerSocket } = await ongoingChat(server);
   await fillThread(server, id, employer.id, 4999);
   const page = await person(seeker, '/messages');
@@ -120,7 +128,10 @@ test('a 5,000-message thread opens with one page, and scrolls into older ones', 
   await expect(bubble('Back to the end')).toBeInViewport();
 });
 
-test('the composer keeps pinyin, markup and over-long text as typed', async ({ server, person }) => {
+test('the composer keeps pinyin, markup and over-long text as typed', async ({
+  server,
+  person,
+}) => {
   const { seeker, id, employerSocket } = await ongoingChat(server);
   const page = await person(seeker, `/chat/${id}`);
   await composer(page).fill('nihao');
@@ -141,7 +152,10 @@ test('the composer keeps pinyin, markup and over-long text as typed', async ({ s
   await expect(composer(page)).toBeFocused();
 });
 
-test('a seeker shares a number, is warned of a fee, reports and blocks', async ({ server, person }) => {
+test('a seeker shares a number, is warned of a fee, reports and blocks', async ({
+  server,
+  person,
+}) => {
   const { seeker, employer, job, id, employerSocket } = await ongoingChat(server);
   await seeker.post(`/jobs/${job.id}/apply`);
   const page = await person(seeker, `/chat/${id}`, { language: 'zh' });
@@ -156,11 +170,16 @@ test('a seeker shares a number, is warned of a fee, reports and blocks', async (
   await checkScreen(page, 'chat-fee');
   await checkScreen(hr, 'chat-phone');
   await button(page, '举报').click();
-  await page.getByRole('dialog').getByRole('button', { name: /提交|举报/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /提交|举报/ })
+    .click();
   const reviewer = await server.reviewer();
   await expect
     .poll(async () => (await reviewer.get('/review/reports')).items)
-    .toMatchObject([{ reason: 'fee_charged', messages: [{}, {}, { text: expect.stringContaining("押金") }] }]);
+    .toMatchObject([
+      { reason: 'fee_charged', messages: [{}, {}, { text: expect.stringContaining('押金') }] },
+    ]);
 
   await button(page, '聊天选项').click();
   await expect(button(page, '屏蔽')).toBeInViewport({ ratio: 1 });

@@ -51,7 +51,9 @@ async function startPhone(t, person, conversationId, seed) {
   const engine = createChatEngine({ ...parts, timing: TIMING, random });
   const thread = engine.thread(conversationId);
   const until = (condition) =>
-    new Promise((resolve) => t.after(thread.subscribe(() => condition(thread.getState()) && resolve())));
+    new Promise((resolve) =>
+      t.after(thread.subscribe(() => condition(thread.getState()) && resolve())),
+    );
   t.after(() => {
     engine.stop();
     proxy.close();
@@ -61,23 +63,30 @@ async function startPhone(t, person, conversationId, seed) {
   return { person, engine, thread, outbox, lost, until };
 }
 
-test('1,000 messages over links cut at random: none lost, doubled or out of order', { timeout: 180_000 }, async (t) => {
-  const { seeker, employer, id, path } = await ongoingChat(server);
-  const phones = [await startPhone(t, seeker, id, 1), await startPhone(t, employer, id, 2)];
-  const texts = Array.from({ length: EACH }, (_, index) => `第 ${index} 条`);
+test(
+  '1,000 messages over links cut at random: none lost, doubled or out of order',
+  { timeout: 180_000 },
+  async (t) => {
+    const { seeker, employer, id, path } = await ongoingChat(server);
+    const phones = [await startPhone(t, seeker, id, 1), await startPhone(t, employer, id, 2)];
+    const texts = Array.from({ length: EACH }, (_, index) => `第 ${index} 条`);
 
-  const complete = phones.map(({ until }) => until(({ messages }) => messages.length > 2 * EACH));
-  texts.forEach((text) => phones.forEach(({ engine }) => engine.send(id, text)));
-  await Promise.all(complete);
+    const complete = phones.map(({ until }) => until(({ messages }) => messages.length > 2 * EACH));
+    texts.forEach((text) => phones.forEach(({ engine }) => engine.send(id, text)));
+    await Promise.all(complete);
 
-  const stored = await seeker.all(`${path}/messages?limit=100`);
-  assert.equal(stored.length, 1 + 2 * EACH);
-  for (const { person, thread, outbox, lost } of phones) {
-    const own = stored.slice(1).filter(({ senderId }) => senderId === person.id);
-    assert.deepEqual(own.map(({ text }) => text), texts);
-    assert.deepEqual(thread.getState().messages, stored);
-    assert.deepEqual(outbox.entries(), []);
-    assert.ok(lost.frames > 5 && lost.acknowledgements > 5, 'the line broke in both ways');
-    t.diagnostic(`cuts: ${JSON.stringify(lost)}`);
-  }
-});
+    const stored = await seeker.all(`${path}/messages?limit=100`);
+    assert.equal(stored.length, 1 + 2 * EACH);
+    for (const { person, thread, outbox, lost } of phones) {
+      const own = stored.slice(1).filter(({ senderId }) => senderId === person.id);
+      assert.deepEqual(
+        own.map(({ text }) => text),
+        texts,
+      );
+      assert.deepEqual(thread.getState().messages, stored);
+      assert.deepEqual(outbox.entries(), []);
+      assert.ok(lost.frames > 5 && lost.acknowledgements > 5, 'the line broke in both ways');
+      t.diagnostic(`cuts: ${JSON.stringify(lost)}`);
+    }
+  },
+);

@@ -24,7 +24,10 @@ const chatApi = api.injectEndpoints({
     getConversations: build.infiniteQuery(
       cursorList(() => '/conversations', { providesTags: [INBOX_TAG] }),
     ),
-    getUnreadTotal: build.query({ query: () => '/conversations/unread', providesTags: [INBOX_TAG] }),
+    getUnreadTotal: build.query({
+      query: () => '/conversations/unread',
+      providesTags: [INBOX_TAG],
+    }),
     getConversation: build.query({
       query: pathOf,
       providesTags: (_data, _error, id) => [conversationTag(id)],

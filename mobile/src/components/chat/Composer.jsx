@@ -46,7 +46,14 @@ export function Composer({ conversationId }) {
           onSend={send}
           className={`max-h-32 min-h-11 min-w-0 flex-1 rounded-2xl border px-3.5 py-2.5 text-[16px] leading-[22px] text-ink web:outline-none ${issue ? 'border-danger' : 'border-outline focus:border-ink'}`}
         />
-        <IconButton onDark icon={ArrowUp} label={t('chat.send')} className="bg-ink" disabled={!text} onPress={send} />
+        <IconButton
+          onDark
+          icon={ArrowUp}
+          label={t('chat.send')}
+          className="bg-ink"
+          disabled={!text}
+          onPress={send}
+        />
       </View>
       {issue && (
         <Text role="alert" className="px-1 text-sm text-danger">

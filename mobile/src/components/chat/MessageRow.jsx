@@ -60,8 +60,18 @@ function Failure({ entry }) {
         {errorText({ reason: entry.failure })}
       </Text>
       <View className="flex-row">
-        <Button small variant="text-danger" label={t('chat.discard')} onPress={() => engine.discard(entry)} />
-        <Button small variant="text" label={t('common.retry')} onPress={() => engine.retry(entry)} />
+        <Button
+          small
+          variant="text-danger"
+          label={t('chat.discard')}
+          onPress={() => engine.discard(entry)}
+        />
+        <Button
+          small
+          variant="text"
+          label={t('common.retry')}
+          onPress={() => engine.retry(entry)}
+        />
       </View>
     </View>
   );

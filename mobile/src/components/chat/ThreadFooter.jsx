@@ -30,7 +30,9 @@ export function ThreadFooter({ conversationId, conversation, rows }) {
   const { readOnly, messagesLeft } = conversation ?? {};
   if (readOnly) return <ReadOnlyNotice conversation={conversation} />;
   if (messagesLeft === 0) {
-    return <Notice tone="neutral" icon={Hourglass} text={errorText({ reason: 'awaiting_reply' })} />;
+    return (
+      <Notice tone="neutral" icon={Hourglass} text={errorText({ reason: 'awaiting_reply' })} />
+    );
   }
   return (
     <>

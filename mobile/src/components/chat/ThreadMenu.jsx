@@ -22,9 +22,19 @@ export function ThreadMenu({ conversation, onReport }) {
   return (
     <>
       <IconButton onDark icon={Ellipsis} label={t('chat.options')} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('chat.options')} className="px-4 pb-4">
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('chat.options')}
+        className="px-4 pb-4"
+      >
         {onReport && (
-          <Row icon={Flag} label={t('chat.report')} hint={t('chat.reportHint')} {...choice(onReport)} />
+          <Row
+            icon={Flag}
+            label={t('chat.report')}
+            hint={t('chat.reportHint')}
+            {...choice(onReport)}
+          />
         )}
         <Row
           icon={Ban}

@@ -2,7 +2,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { ReportSheet } from '@/components/reports/ReportSheet';
 import { EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useT } from '@/locales';
 import { useGetConversationQuery } from '@/store/chatApi';
@@ -21,11 +20,16 @@ function ThreadBody({ thread, onReportFee }) {
   const { role } = useUser();
   const { rows, loaded, error, reload } = thread;
   if (!loaded && !error) return <LoadingState />;
-  if (rows.length > 0) return <MessageList key={loaded} thread={thread} onReportFee={onReportFee} />;
+  if (rows.length > 0)
+    return <MessageList key={loaded} thread={thread} onReportFee={onReportFee} />;
   return (
     <ScrollView tabIndex={0} contentContainerClassName="grow">
       {loaded ? (
-        <EmptyState icon={MessageCircle} title={t('chat.start')} text={t(`chat.${role}.emptyThread`)} />
+        <EmptyState
+          icon={MessageCircle}
+          title={t('chat.start')}
+          text={t(`chat.${role}.emptyThread`)}
+        />
       ) : (
         <ErrorState error={error} onRetry={reload} />
       )}
@@ -40,7 +44,7 @@ export function ThreadScreen() {
   const { titleOf } = useConversationText();
   const { currentData: conversation, error } = useGetConversationQuery(id);
   const thread = useThread(id, conversation);
-  const [report, setReport] = useState(null);
+  const [, setReport] = useState(null);
   const reportFee = useCallback(() => setReport({ initialReason: 'fee_charged' }), []);
   const isSeeker = role === 'seeker';
 
@@ -56,7 +60,9 @@ export function ThreadScreen() {
     title: titleOf(conversation),
     subtitle: isSeeker ? conversation.company.contactRole : undefined,
     toolbar: <PinnedJob conversation={conversation} />,
-    actions: <ThreadMenu conversation={conversation} onReport={isSeeker && (() => setReport({}))} />,
+    actions: (
+      <ThreadMenu conversation={conversation} onReport={isSeeker && (() => setReport({}))} />
+    ),
   };
   return (
     <Screen
@@ -68,9 +74,6 @@ export function ThreadScreen() {
       {...heading}
     >
       <ThreadBody thread={thread} onReportFee={isSeeker && reportFee} />
-      {report && conversation && (
-        <ReportSheet open jobId={conversation.jobId} conversationId={id} onClose={() => setReport(null)} {...report} />
-      )}
     </Screen>
   );
 }

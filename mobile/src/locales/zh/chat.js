@@ -57,7 +57,8 @@ export default {
   seeker: {
     emptyList: '打开一个职位，就能直接和 HR 聊。',
     firstStep: '去找工作',
-    emptyThread: '有问题直接问，也可以点下面的常用语。发消息后，公司会看到你的姓名，但看不到手机号。',
+    emptyThread:
+      '有问题直接问，也可以点下面的常用语。发消息后，公司会看到你的姓名，但看不到手机号。',
     quick: {
       stillHiring: '请问还在招人吗？',
       housing: '请问包住吗？',

@@ -37,7 +37,9 @@ export function createEchoTransport(userId) {
     },
 
     async fetchMessages(conversationId, { after, before = Infinity, limit }) {
-      const matches = threadOf(conversationId).filter(({ seq }) => seq > (after ?? 0) && seq < before);
+      const matches = threadOf(conversationId).filter(
+        ({ seq }) => seq > (after ?? 0) && seq < before,
+      );
       const items = after === undefined ? matches.slice(-limit) : matches.slice(0, limit);
       return { items, nextCursor: matches.length > limit ? 'more' : null };
     },

@@ -47,7 +47,10 @@ export function createThread({ fetchPage, timing, random }) {
       const opened = { loaded: true, messages: items, hasOlder: nextCursor !== null, error: null };
       return publish(absorb({ ...state, ...opened }, []));
     }
-    const { items, nextCursor } = await fetchPage({ after: lastSeqOf(state), limit: CATCH_UP_PAGE });
+    const { items, nextCursor } = await fetchPage({
+      after: lastSeqOf(state),
+      limit: CATCH_UP_PAGE,
+    });
     publish(absorb({ ...state, error: null }, items));
     syncAgain ||= nextCursor !== null;
   }
@@ -95,7 +98,10 @@ export function createThread({ fetchPage, timing, random }) {
       if (!state.hasOlder || state.loadingOlder) return;
       publish({ ...state, loadingOlder: true, olderError: null });
       try {
-        const { items, nextCursor } = await fetchPage({ before: state.messages[0].seq, limit: PAGE });
+        const { items, nextCursor } = await fetchPage({
+          before: state.messages[0].seq,
+          limit: PAGE,
+        });
         const messages = [...items, ...state.messages];
         publish({ ...state, messages, hasOlder: nextCursor !== null, loadingOlder: false });
       } catch (olderError) {
