@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { ReportSheet } from '@/components/reports/ReportSheet';
 import { EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useT } from '@/locales';
 import { useGetConversationQuery } from '@/store/chatApi';
@@ -44,7 +45,7 @@ export function ThreadScreen() {
   const { titleOf } = useConversationText();
   const { currentData: conversation, error } = useGetConversationQuery(id);
   const thread = useThread(id, conversation);
-  const [, setReport] = useState(null);
+  const [report, setReport] = useState(null);
   const reportFee = useCallback(() => setReport({ initialReason: 'fee_charged' }), []);
   const isSeeker = role === 'seeker';
 
@@ -74,6 +75,15 @@ export function ThreadScreen() {
       {...heading}
     >
       <ThreadBody thread={thread} onReportFee={isSeeker && reportFee} />
+      {report && conversation && (
+        <ReportSheet
+          open
+          jobId={conversation.jobId}
+          conversationId={id}
+          onClose={() => setReport(null)}
+          {...report}
+        />
+      )}
     </Screen>
   );
 }
