@@ -151,6 +151,11 @@ test('a seeker sees changed terms and withdraws, which hides the résumé', asyn
   await expect(shown(page, '投递已撤回')).toBeVisible();
   await expect(shown(hr, '简历已隐藏')).toBeVisible();
   await expect(shown(hr, '李娜')).toHaveCount(0);
+
+  await page.reload();
+  await expect(shown(page, '投递已撤回')).toBeVisible();
+  await button(page, '返回').click();
+  await expectPath(page, '/applications');
 });
 
 test('an employer finds a visible seeker and starts a chat', async ({ server, person }) => {

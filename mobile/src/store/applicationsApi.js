@@ -1,5 +1,6 @@
 import { api } from './api';
 import { cursorList } from './cursorList';
+import { onAnswer } from './onAnswer';
 
 const APPLICANT_LISTS = { type: 'Applicant', id: 'lists' };
 
@@ -26,11 +27,9 @@ export const applicationsApi = api.injectEndpoints({
       query: (id) => `/applications/${id}`,
       providesTags: (_application, _error, id) => [{ type: 'Applicant', id }, 'Company'],
       // Opening an application marks it viewed, which the lists and the jobs' counts show.
-      async onQueryStarted(_id, { dispatch, queryFulfilled }) {
-        const { data } = await queryFulfilled.catch(() => ({}));
-        if (data?.status === 'viewed')
-          dispatch(api.util.invalidateTags([APPLICANT_LISTS, 'OwnJob']));
-      },
+      onQueryStarted: onAnswer(({ status }) =>
+        api.util.invalidateTags(status === 'viewed' ? [APPLICANT_LISTS, 'OwnJob'] : []),
+      ),
     }),
     setApplicationStatus: build.mutation({
       query: ({ id, status }) => ({

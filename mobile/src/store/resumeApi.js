@@ -1,17 +1,14 @@
 import { api } from './api';
-
-/** Every write answers with the whole résumé, which then needs no second request. */
-async function keepAnswer(_, { dispatch, queryFulfilled }) {
-  const { data } = await queryFulfilled.catch(() => ({}));
-  if (data) dispatch(resumeApi.util.upsertQueryData('getResume', undefined, data));
-}
+import { onAnswer } from './onAnswer';
 
 export const resumeApi = api.injectEndpoints({
   endpoints: (build) => ({
     getResume: build.query({ query: () => '/resume', providesTags: ['Resume'] }),
     updateResume: build.mutation({
       query: (changes) => ({ method: 'PATCH', url: '/resume', data: changes }),
-      onQueryStarted: keepAnswer,
+      onQueryStarted: onAnswer((resume) =>
+        api.util.upsertQueryData('getResume', undefined, resume),
+      ),
       invalidatesTags: (resume) => (resume ? ['Me', 'Picks'] : []),
     }),
     refreshResume: build.mutation({

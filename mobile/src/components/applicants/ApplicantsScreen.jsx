@@ -2,12 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useState } from 'react';
 import { noneWithStatus, StatusFilter } from '@/components/applications/StatusFilter';
-import { Chip, ChipRow, itemsOf, PagedList, Screen } from '@/components/ui';
+import { Chip, ChipRow, PagedList, Screen } from '@/components/ui';
 import { useT } from '@/locales';
-import {
-  useGetApplicantsInfiniteQuery,
-  useGetJobChoicesInfiniteQuery,
-} from '@/store/applicationsApi';
+import { useGetApplicantsInfiniteQuery } from '@/store/applicationsApi';
+import { useGetJobQuery } from '@/store/jobsApi';
 import { useUser } from '@/store/session';
 import { ApplicantRow } from './ApplicantRow';
 import { CompanyGate } from './CompanyGate';
@@ -16,8 +14,7 @@ import { JobPicker } from './JobPicker';
 function JobFilter({ jobId }) {
   const t = useT();
   const [picking, setPicking] = useState(false);
-  const choices = useGetJobChoicesInfiniteQuery({}, { skip: !jobId });
-  const job = itemsOf(choices.currentData).find(({ id }) => id === jobId);
+  const { currentData: job } = useGetJobQuery(jobId, { skip: !jobId });
   const allJobs = t('applications.applicants.allJobs');
   return (
     <ChipRow>

@@ -5,6 +5,7 @@ import { Avatar, StatusPill, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
 import { ApplicationChatButton } from './ApplicationChatButton';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
+import { applicationPath } from './paths';
 
 export function ApplicationRow({ application }) {
   const t = useT();
@@ -14,7 +15,7 @@ export function ApplicationRow({ application }) {
     <View testID="application-row" className="rounded-2xl bg-white">
       <Pressable
         role="button"
-        onPress={() => router.push(`/application/${id}`)}
+        onPress={() => router.push(applicationPath(id))}
         className="flex-row gap-2.5 rounded-2xl p-3.5 active:opacity-60"
       >
         <Avatar name={job.company.name} size={40} />

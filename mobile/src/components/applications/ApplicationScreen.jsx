@@ -9,6 +9,7 @@ import { useGetApplicationQuery } from '@/store/applicationsApi';
 import { useIsOnline } from '@/store/connectivity';
 import { ApplicationChatButton } from './ApplicationChatButton';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
+import { APPLICATIONS_PATH } from './paths';
 import { Timeline } from './Timeline';
 import { useStatusChange } from './useStatusChange';
 
@@ -69,7 +70,7 @@ export function ApplicationScreen() {
   return (
     <Screen
       title={t('applications.one')}
-      backTo="/applications"
+      backTo={APPLICATIONS_PATH}
       footer={query.currentData && <Actions application={query.currentData} />}
     >
       <QueryView query={query}>{(application) => <Details application={application} />}</QueryView>

@@ -83,12 +83,13 @@ function ResumeEditor({ resume, screen }) {
     <View className="flex-row gap-2">
       <Button
         variant="outline"
+        className="min-w-28 shrink"
         label={t(isDirty ? 'resume.preview.afterSaving' : 'resume.preview.label')}
         disabled={isDirty && !online}
         onPress={isDirty ? saveThen(preview) : preview}
       />
       <Button
-        className="flex-1"
+        className="min-w-24 flex-1"
         label={t('common.save')}
         busy={isSubmitting}
         disabled={!online}
