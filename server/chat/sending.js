@@ -1,5 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import { flagMessage } from '../../domain/flags/index.js';
+import { CHANNEL } from '../db/events.js';
 import { newId } from '../db/ids.js';
 import { ApiError } from '../http/errors.js';
 import { recordDisclosure } from '../privacy/disclosures.js';
@@ -13,7 +14,6 @@ import {
   WITH_PARTIES,
 } from './rules.js';
 
-const CHANNEL = 'city_jobs';
 const UNIQUE_VIOLATION = '23505';
 // NOTIFY carries 8,000 bytes. A larger message is announced by its seq alone.
 const LARGEST_ANNOUNCED_BYTES = 7000;

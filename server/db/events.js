@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const CHANNEL = 'city_jobs';
+export const CHANNEL = 'city_jobs';
 
 /**
  * Announces an event to every server process, once and if `trx` commits. PostgreSQL carries at
