@@ -1,7 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import english from '../mobile/src/locales/en/privacy.js';
-import { shownFields } from '../server/privacy/myData.js';
-import { HOLDINGS } from '../server/privacy/registry/index.js';
 import { extraRow, publishVersion } from '../server/privacy/testing/publishing.js';
 import { newPhone } from '../server/testing/fixtures.js';
 import { button, checkScreen, expect, expectPath, shown, signIn, test } from './support/index.js';
@@ -180,15 +177,6 @@ test('My data shows what is held and who got it, and the choices change it', asy
   await page.open('/my-data/disclosures');
   await expect(shown(page, '上海青禾仓储有限公司')).toBeVisible();
   await checkScreen(page, 'disclosures');
-});
-
-test('the app has a name for everything that My data can show', () => {
-  // Disclosures have a screen of their own.
-  const listed = HOLDINGS.filter(
-    (holding) => holding.group && holding.row !== 'disclosures' && shownFields(holding).length > 0,
-  );
-  expect(listed.map(({ group }) => group).filter((group) => !english.groups[group])).toEqual([]);
-  expect(listed.flatMap(shownFields).filter((field) => !english.fields[field])).toEqual([]);
 });
 
 test('a deleted account is restored by signing in again', async ({ person }) => {

@@ -8,7 +8,8 @@ import { sql } from 'kysely';
 import { LIST_NAMES } from '../../../domain/privacy/lists.js';
 import { serverForFile } from '../../testing/serverForFile.js';
 import { BUILT_IN_LISTS } from '../builtIn/index.js';
-import { CLASSIFIED_COLUMNS, NEEDED_ROWS } from './index.js';
+import { shownFields } from '../myData.js';
+import { CLASSIFIED_COLUMNS, HOLDINGS, NEEDED_ROWS } from './index.js';
 import { PERMISSIONS } from './permissions.js';
 
 const server = await serverForFile();
@@ -48,6 +49,21 @@ test('the built-in lists have exactly the rows that the registry needs', () => {
     const keys = BUILT_IN_LISTS[name].map(({ key }) => key);
     assert.deepEqual(keys.toSorted(), NEEDED_ROWS[name].toSorted());
   }
+});
+
+test('the app has a name for everything that My data can show', async () => {
+  // By its path, Node would read the app's file as CommonJS.
+  const source = readFileSync(inProject('mobile/src/locales/en/privacy.js'), 'base64');
+  const { groups, fields } = (await import(`data:text/javascript;base64,${source}`)).default;
+  // Disclosures have a screen of their own.
+  const listed = HOLDINGS.filter(
+    (holding) => holding.group && holding.row !== 'disclosures' && shownFields(holding).length > 0,
+  );
+  const unnamed = [
+    ...listed.map(({ group }) => group).filter((group) => !groups[group]),
+    ...listed.flatMap(shownFields).filter((field) => !fields[field]),
+  ];
+  assert.deepEqual(unnamed, []);
 });
 
 /** What the app's libraries add to the Android manifest at build time. */

@@ -1,6 +1,7 @@
 import { supersedes } from '@domain/privacy/lists.js';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsOnline } from '@/store/connectivity';
 import { selectDeviceVersion } from '@/store/consent';
 import { useCurrentLists } from '@/store/privacyApi';
 import { selectAcceptanceRequired, useUser } from '@/store/session';
@@ -10,9 +11,10 @@ import { privacyAccepted } from '@/store/sessionActions';
 function useRefusalCheck(refetch, accepted) {
   const dispatch = useDispatch();
   const refused = useSelector(selectAcceptanceRequired);
+  const online = useIsOnline();
 
   useEffect(() => {
-    if (!refused) return undefined;
+    if (!refused || !online) return undefined;
     let wanted = true;
     refetch().then(({ data, isError }) => {
       // The refusal was a late answer to a call made before the acceptance.
@@ -21,7 +23,7 @@ function useRefusalCheck(refetch, accepted) {
     return () => {
       wanted = false;
     };
-  }, [refused, accepted, refetch, dispatch]);
+  }, [refused, online, accepted, refetch, dispatch]);
 }
 
 /**
