@@ -1,6 +1,6 @@
 import { MINUTE } from '../server/clock.js';
 import { fillThread, ongoingChat } from '../server/testing/chat.js';
-import { button, checkScreen, expect, shown, tab, test } from './support/index.js';
+import { button, checkScreen, expect, expectPath, shown, tab, test } from './support/index.js';
 
 const composer = (page) => page.getByRole('textbox', { name: 'Message' });
 const bubbles = (page) => page.getByTestId('message-text');
@@ -124,6 +124,9 @@ test('a 5,000-message thread opens with one page, and scrolls into older ones', 
     await page.mouse.wheel(0, -400);
     await expect(bubble('Message 4950')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
+  expect(page.network.calls.filter((call) => call.endsWith('/messages'))).toHaveLength(2);
+  await employerSocket.say(id, 'While reading back');
+  await expect(button(page, 'Go to the latest message')).toBeVisible();
   await write(page, 'Back to the end');
   await expect(bubble('Back to the end')).toBeInViewport();
 });
@@ -157,7 +160,7 @@ test('a seeker shares a number, is warned of a fee, reports and blocks', async (
   person,
 }) => {
   const { seeker, employer, job, id, employerSocket } = await ongoingChat(server);
-  await seeker.post(`/jobs/${job.id}/apply`);
+  const application = await seeker.post(`/jobs/${job.id}/apply`);
   const page = await person(seeker, `/chat/${id}`, { language: 'zh' });
   const hr = await person(employer, `/chat/${id}`, { language: 'zh' });
   await button(page, '发送手机号').click();
@@ -189,4 +192,7 @@ test('a seeker shares a number, is warned of a fee, reports and blocks', async (
   await expect(shown(hr, '对方屏蔽了这个对话。')).toBeVisible();
   await button(page, '解除屏蔽').click();
   await expect(hr.getByRole('textbox')).toBeVisible();
+
+  await page.getByRole('link', { name: '已投递' }).click();
+  await expectPath(page, `/application/${application.id}`);
 });

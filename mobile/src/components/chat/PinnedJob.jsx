@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { router } from 'expo-router';
 import { Pressable, Text, View } from 'react-native';
 import { ApplicationStatusPill } from '@/components/applications/ApplicationStatusPill';
+import { applicationPath } from '@/components/applications/paths';
 import { JobStatePill, PayText } from '@/components/jobs';
 import { StatusPill } from '@/components/ui';
 import { useT } from '@/locales';
@@ -9,8 +10,8 @@ import { useUser } from '@/store/session';
 import { colors } from '@/styles/colors';
 
 const PATHS = {
-  seeker: { job: '/job', application: '/application' },
-  employer: { job: '/hr/job', application: '/hr/applicant' },
+  seeker: { job: (id) => `/job/${id}`, application: applicationPath },
+  employer: { job: (id) => `/hr/job/${id}`, application: (id) => `/hr/applicant/${id}` },
 };
 
 /** The job that the chat is about, and how the seeker's application to it stands. */
@@ -22,7 +23,7 @@ export function PinnedJob({ conversation: { job, application } }) {
       <Pressable
         role="link"
         className="flex-1 gap-0.5 py-2.5 pl-4 pr-2 active:opacity-60"
-        onPress={() => router.push(`${paths.job}/${job.id}`)}
+        onPress={() => router.push(paths.job(job.id))}
       >
         <Text numberOfLines={1} className="text-base font-bold text-ink">
           {job.title}
@@ -36,7 +37,7 @@ export function PinnedJob({ conversation: { job, application } }) {
         <Pressable
           role="link"
           className="min-h-11 flex-row items-center gap-0.5 pr-3 active:opacity-60"
-          onPress={() => router.push(`${paths.application}/${application.id}`)}
+          onPress={() => router.push(paths.application(application.id))}
         >
           <View>
             <ApplicationStatusPill status={application.status} />
