@@ -38,7 +38,7 @@ export default {
   consent: {
     title: 'Your data, your say',
     text: 'Here is what we collect and who gets it. Nothing is collected until you agree.',
-    updateTitle: 'The lists have changed',
+    updateTitle: 'Our privacy lists have changed',
     updateText: 'Read what is different. If you agree, you carry on where you were.',
     promises: {
       phone: 'Employers get your phone number only if you share it.',
