@@ -10,12 +10,10 @@ function ResumeLines({ resume }) {
   const jobsHeld = resume.experience.map(({ title }) => title);
   return (
     <>
-      <Text className="text-sm text-body">{dotted([person, pay])}</Text>
-      {jobsHeld.length > 0 && (
-        <Text numberOfLines={1} className="text-sm text-muted">
-          {dotted(jobsHeld)}
-        </Text>
-      )}
+      <Text className="text-sm text-body">{person}</Text>
+      <Text numberOfLines={1} className="text-sm text-muted">
+        {dotted([pay, ...jobsHeld])}
+      </Text>
     </>
   );
 }
