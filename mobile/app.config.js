@@ -1,8 +1,10 @@
 const { version } = require('./package.json');
 const english = require('./native-locales/en.json');
+const { colors } = require('./src/styles/colors');
 
 const APP_ID = 'app.cityjobs.mobile';
-const INK = '#181818';
+const INK = colors.ink;
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 module.exports = {
   name: english.android.app_name,
@@ -24,8 +26,10 @@ module.exports = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   // Set by the web build only: on a phone, a base would end up in every deep link.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
     'expo-router',
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ['expo-localization', { supportedLocales: ['en', 'zh'] }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: INK }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isSameDay } from 'date-fns/isSameDay';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { translate } from '@/locales';
@@ -20,14 +19,16 @@ const LOCAL_TOKEN = 'local';
 
 // The phone does not say when it showed a notification, so the times that were scheduled are kept.
 const PLAN_KEY = 'cityjobs:digest';
-const readPlan = async () => JSON.parse(await AsyncStorage.getItem(PLAN_KEY)) ?? [];
+const readPlan = async () => JSON.parse(await AsyncStorage.getItem(PLAN_KEY)) ?? { planned: [] };
 
-/** `lastShown` matters after travelling west, where the same day's 09:00 comes round again. */
+const dayOf = (date) => formatISO(date, { representation: 'date' });
+
+/** `lastShown` matters after a clock goes back, when the same day's 09:00 comes round again. */
 function nextMornings(now, lastShown) {
   return Array.from({ length: MORNINGS_AHEAD + 1 }, (_, days) =>
     setHours(startOfDay(addDays(now, days)), DIGEST_HOUR),
   )
-    .filter((morning) => morning > now && !(lastShown && isSameDay(morning, lastShown)))
+    .filter((morning) => morning > now && dayOf(morning) !== lastShown?.day)
     .slice(0, MORNINGS_AHEAD);
 }
 
@@ -49,20 +50,23 @@ export function createLocalPushGateway({ readPicks, recordDigest }) {
     // Read first: if the API cannot be reached, the mornings already planned stay.
     const picks = await readPicks();
     const now = new Date();
-    const lastShown = (await readPlan()).findLast((time) => new Date(time) <= now);
-    const mornings = picks.length > 0 ? nextMornings(now, lastShown && new Date(lastShown)) : [];
+    const plan = await readPlan();
+    const newlyShown = plan.planned.findLast(({ at }) => new Date(at) <= now);
+    if (newlyShown) await recordDigest(newlyShown.at);
+    const lastShown = newlyShown ?? plan.lastShown;
+    const mornings = picks.length > 0 ? nextMornings(now, lastShown) : [];
 
     await cancelScheduledNotifications();
     for (const [index, at] of mornings.entries()) {
       await scheduleNotification({
-        id: `digest-${formatISO(at, { representation: 'date' })}`,
+        id: `digest-${dayOf(at)}`,
         at,
         title: translate('settings.digest.title'),
         body: digestText(picks, index === 0),
       });
     }
-    await AsyncStorage.setItem(PLAN_KEY, JSON.stringify([lastShown, ...mornings].filter(Boolean)));
-    if (lastShown) await recordDigest(lastShown);
+    const planned = mornings.map((at) => ({ at, day: dayOf(at) }));
+    await AsyncStorage.setItem(PLAN_KEY, JSON.stringify({ lastShown, planned }));
   }
 
   async function cancelDigests() {

@@ -3,16 +3,13 @@ import { getMockContext } from 'expo-router/testing-library';
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
-import { saveCredentials } from '@/services/credentials';
+import { signInAs } from './signIn';
 
 const appDir = resolve(require.resolve('../../src/app/index'), '..');
 
 export const routeFiles = () => getMockContext(appDir).keys();
 
 export const currentPath = () => routerStore.getRouteInfo().pathname;
-
-export const signInAs = async (account) =>
-  saveCredentials({ ...account, user: await account.get('/me') });
 
 /**
  * Starts the whole app at `path`, signed in as `account`, or as the device was left if that is null.
