@@ -52,3 +52,22 @@ for (const [role, home, foreignPaths] of [
     }
   });
 }
+
+test('a link to a chat or to Applications opens it after sign-in and after a reload', async ({
+  server,
+  person,
+}) => {
+  const job = await server.liveJob(await server.verifiedEmployer());
+  const seeker = await server.seeker();
+  const conversation = await seeker.post('/conversations', { jobId: job.id });
+
+  for (const path of [`/chat/${conversation.id}`, '/applications']) {
+    const page = await person(null, path);
+    await acceptLists(page);
+    await signIn(page, seeker.phone);
+    await expectPath(page, path);
+    await page.reload();
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await expectPath(page, path);
+  }
+});

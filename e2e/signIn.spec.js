@@ -54,9 +54,9 @@ test('a wrong number is explained at its field, stays as typed and is not sent',
   person,
 }) => {
   const page = await atWelcome(person);
-  await askForCode(page, '1391234');
+  await askForCode(page, '139 ab');
   await expect(shown(page, 'Enter a valid phone number.')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('1391234');
+  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('139 ab');
   expect(countOf(page, 'POST /auth/code')).toBe(0);
   await checkScreen(page, 'sign-in');
 });

@@ -23,7 +23,7 @@ const PARTS = {
   format: () => run([at('node_modules/prettier/bin/prettier.cjs'), '--check', '.']),
   server: () => runNodeTests(['bin', 'domain', 'server'], undefined),
   async postgres() {
-    const url = process.env.TEST_DATABASE_URL || (await startTemporaryPostgres());
+    const url = process.env.TEST_DATABASE_URL || (await startTemporaryPostgres())?.url;
     if (!url) return skip('PostgreSQL is not installed, and TEST_DATABASE_URL is not set');
     return runNodeTests(['server'], url);
   },

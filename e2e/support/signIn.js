@@ -3,6 +3,7 @@ import { button } from './screens.js';
 
 /** From the first launch's lists to the welcome screen, in English. */
 export async function acceptLists(page) {
+  await button(page, 'Agree and continue').click();
   await button(page, 'Continue with phone number').waitFor();
 }
 

@@ -26,7 +26,7 @@ async function freePort() {
 
 /**
  * Starts a throwaway PostgreSQL on loopback, which goes when this process exits, and returns its
- * address. Returns undefined if PostgreSQL is not installed.
+ * `url`, with `stop` (as a crash would) and `start`. Returns undefined if PostgreSQL is not installed.
  */
 export async function startTemporaryPostgres() {
   const initdb = findProgram(['initdb'], debianFolders());
@@ -58,11 +58,13 @@ export async function startTemporaryPostgres() {
     '-N',
   );
   const settings = `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c max_connections=300 -F`;
-  run('pg_ctl', 'start', '-w', '-l', 'log', '-o', settings);
+  const start = () => run('pg_ctl', 'start', '-w', '-l', 'log', '-o', settings);
+  const stop = () => run('pg_ctl', 'stop', '-m', 'immediate');
+  start();
 
   process.on('exit', () => {
-    run('pg_ctl', 'stop', '-m', 'immediate');
+    if (existsSync(join(home, 'data/postmaster.pid'))) stop();
     rmSync(home, { recursive: true, force: true });
   });
-  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop };
 }

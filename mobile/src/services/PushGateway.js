@@ -23,6 +23,9 @@ const readPlan = async () => JSON.parse(await AsyncStorage.getItem(PLAN_KEY)) ??
 
 const dayOf = (date) => formatISO(date, { representation: 'date' });
 
+// The phone has one schedule, so all gateways share one queue of changes to it.
+let lastChange = Promise.resolve();
+
 /** `lastShown` matters after a clock goes back, when the same day's 09:00 comes round again. */
 function nextMornings(now, lastShown) {
   return Array.from({ length: MORNINGS_AHEAD + 1 }, (_, days) =>
@@ -43,8 +46,6 @@ const digestText = (picks, isFirst) =>
  * `readPicks()` gives today's picks, and `recordDigest(isoTime)` tells the server of one shown.
  */
 export function createLocalPushGateway({ readPicks, recordDigest }) {
-  let lastChange = Promise.resolve();
-
   async function planDigests() {
     if ((await readNotificationPermission()) !== 'granted') return cancelDigests();
     // Read first: if the API cannot be reached, the mornings already planned stay.

@@ -1,15 +1,7 @@
 import { api } from './api';
+import { onAnswer } from './onAnswer';
 import { codeSent, userUpdated } from './session';
 import { startSession } from './sessionActions';
-
-/** An `onQueryStarted` that dispatches `toAction(answer, arg)`. A failure is left to the caller. */
-const onAnswer =
-  (toAction) =>
-  (arg, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(
-      ({ data }) => dispatch(toAction(data, arg)),
-      () => {},
-    );
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({

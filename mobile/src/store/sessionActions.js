@@ -1,6 +1,7 @@
 import { clearCredentials, saveCredentials } from '@/services/credentials';
 import { request } from '@/services/http';
 import { api, refetchAll } from './api';
+import { pushGatewayFor } from './digest';
 import { eraseAccount, restoreAccount } from './persistence';
 import { acceptanceGiven, selectUser, signedIn, signedOut } from './session';
 
@@ -23,7 +24,7 @@ export const forgetSession = () => async (dispatch, getState) => {
   const cleared = clearCredentials();
   dispatch(signedOut());
   dispatch(api.util.resetApiState());
-  await Promise.all([cleared, eraseAccount(user.id)]);
+  await Promise.all([cleared, eraseAccount(user.id), pushGatewayFor(dispatch).setEnabled(false)]);
 };
 
 /** Works offline too: a session whose tokens are gone cannot be used, and runs out by itself. */

@@ -68,3 +68,9 @@ jest.mock(
   'expo-notifications/build/NotificationsEmitterModule',
   () => require('./phoneNotifications').emitterModule,
 );
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  setNotificationChannelAsync: async () => null,
+}));
+jest.mock('expo-notifications/build/NotificationPresenterModule', () => ({
+  dismissAllNotificationsAsync: async () => {},
+}));

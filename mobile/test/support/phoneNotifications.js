@@ -1,3 +1,5 @@
+import { DeviceEventEmitter } from 'react-native';
+
 /** The phone's side of expo-notifications, so that the package's own JavaScript runs in tests. */
 export const phone = {
   reset() {
@@ -8,13 +10,12 @@ export const phone = {
       timesAsked: 0,
       scheduled: new Map(),
       lastTap: null,
-      tapListeners: new Set(),
     });
   },
 
   tap(identifier) {
     phone.lastTap = { notification: { request: { identifier, content: {} } } };
-    phone.tapListeners.forEach((listener) => listener(phone.lastTap));
+    DeviceEventEmitter.emit('onDidReceiveNotificationResponse', phone.lastTap);
   },
 };
 
@@ -34,10 +35,7 @@ export const schedulerModule = {
 };
 
 export const emitterModule = {
-  addListener(event, listener) {
-    if (event === 'onDidReceiveNotificationResponse') phone.tapListeners.add(listener);
-    return { remove: () => phone.tapListeners.delete(listener) };
-  },
+  addListener() {},
   removeListeners() {},
   getLastNotificationResponse: () => phone.lastTap,
   clearLastNotificationResponse() {

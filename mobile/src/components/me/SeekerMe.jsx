@@ -4,12 +4,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { LinkRow } from '@/components/settings/LinkRow';
 import { Group } from '@/components/ui';
 import { useT } from '@/locales';
+import { useGetResumeQuery } from '@/store/resumeApi';
 import { MeScreen } from './MeScreen';
 
 export function SeekerMe() {
   const t = useT();
+  const { data: resume } = useGetResumeQuery();
   return (
-    <MeScreen>
+    <MeScreen name={resume?.name}>
       <Group>
         <LinkRow
           icon={FileText}

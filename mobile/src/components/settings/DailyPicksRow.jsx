@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Row, useConfirm } from '@/components/ui';
 import { useT } from '@/locales';
 import { askNotificationPermission, readNotificationPermission } from '@/services/notifications';
+import { api } from '@/store/api';
 import { preferencesChanged, selectDailyPicks } from '@/store/preferences';
 
 export function DailyPicksRow() {
@@ -14,7 +15,7 @@ export function DailyPicksRow() {
   const wanted = useSelector(selectDailyPicks);
   const [permission, setPermission] = useState('undetermined');
 
-  // The permission can be changed in the phone's settings while the app waits behind them.
+  // The permission can change while the phone's question or its settings cover the app.
   useEffect(() => {
     const read = () => readNotificationPermission().then(setPermission);
     read();
@@ -36,6 +37,8 @@ export function DailyPicksRow() {
     const answer = on ? await askNotificationPermission({ again: true }) : permission;
     setPermission(answer);
     dispatch(preferencesChanged({ dailyPicks: on }));
+    // New picks plan the digest, also when only the permission changed.
+    if (on) dispatch(api.util.invalidateTags(['Picks']));
     if (on && answer === 'denied' && permission === 'denied') await offerPhoneSettings();
   }
 

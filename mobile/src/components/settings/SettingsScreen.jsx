@@ -5,30 +5,21 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { Text } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Group, Row, Screen, useConfirm } from '@/components/ui';
+import { Group, Row, Screen } from '@/components/ui';
 import { LANGUAGE_NAMES, useLanguage, useT } from '@/locales';
 import { preferencesChanged, selectMessageAlerts } from '@/store/preferences';
 import { useUser } from '@/store/session';
-import { signOut } from '@/store/sessionActions';
 import { DailyPicksRow } from './DailyPicksRow';
 import { LinkRow } from './LinkRow';
+import { useSignOut } from './useSignOut';
 
 export function SettingsScreen() {
   const t = useT();
   const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const confirmSignOut = useSignOut();
   const language = useLanguage();
   const { role } = useUser();
   const messageAlerts = useSelector(selectMessageAlerts);
-
-  async function confirmSignOut() {
-    const confirmed = await confirm({
-      title: t('settings.signOutQuestion'),
-      text: t('settings.signOutEffect'),
-      confirmLabel: t('settings.signOut'),
-    });
-    if (confirmed) dispatch(signOut());
-  }
 
   return (
     <Screen title={t('settings.title')} className="gap-6 p-4">

@@ -4,9 +4,11 @@ import { useDispatch } from 'react-redux';
 import { nextPathSet, useUser } from '@/store/session';
 import { FRESH_START, mayOpen } from '@/utils/routeAccess';
 
-function Restart({ navigation, comeBack }) {
+function Restart({ route, navigation, comeBack }) {
   const dispatch = useDispatch();
-  const path = useUnstableGlobalHref();
+  // Without its group, "/applications" would lose the web app's base, "/app", from its start.
+  const group = route.name.match(/^\(\w+\)/)?.[0];
+  const path = (group ? `/${group}` : '') + useUnstableGlobalHref();
 
   useFocusEffect(
     useCallback(() => {
@@ -24,5 +26,5 @@ export function RouteGuard({ route, navigation, children }) {
 
   if (mayOpen(route.name, user)) return children;
   const comeBack = openedWithoutRole && !user?.role && !route.name.startsWith('(auth)');
-  return <Restart navigation={navigation} comeBack={comeBack} />;
+  return <Restart route={route} navigation={navigation} comeBack={comeBack} />;
 }
