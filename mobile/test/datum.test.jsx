@@ -1,16 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import MapView from 'react-native-maps';
 import { CITIES } from '@domain/cities/index.js';
 import { distanceKm } from '@domain/distance.js';
 import { frameOf } from '@/components/map/framing';
 import { NativeMap } from '@/components/map/NativeMap';
 import { fromMapCoordinate, toMapCoordinate } from '@/utils/datum';
-
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Circle: 'Circle',
-  Marker: 'Marker',
-}));
 
 const metresBetween = (a, b) => distanceKm(a, b) * 1000;
 const asPoint = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
@@ -54,16 +48,13 @@ test('the native map draws in GCJ-02 and reports a tap in WGS-84', () => {
   const onPick = jest.fn();
   render(<NativeMap {...scene} frame={frameOf(scene)} onPick={onPick} />);
 
-  const map = screen.UNSAFE_getByType('MapView');
-  const drawn = [
-    map.props.initialRegion,
-    screen.UNSAFE_getByType('Circle').props.center,
-    ...screen.UNSAFE_getAllByType('Marker').map((marker) => marker.props.coordinate),
-  ];
+  // The stand-in draws the map, its circle and its markers with one component.
+  const parts = screen.UNSAFE_getAllByType(MapView);
+  const drawn = parts.map(({ props }) => props.initialRegion ?? props.center ?? props.coordinate);
   expect(drawn.map((one) => Math.round(metresBetween(asPoint(one), shifted)))).toEqual([
     0, 0, 0, 0,
   ]);
 
-  fireEvent(map, 'press', { nativeEvent: { coordinate: drawn[0] } });
+  fireEvent(parts[0], 'press', { nativeEvent: { coordinate: drawn[0] } });
   expect(metresBetween(onPick.mock.calls[0][0], point)).toBeLessThan(1);
 });

@@ -54,10 +54,10 @@ test('a provider that fails is unavailable', async () => {
 });
 
 test.each([
-  ['getCurrentPositionAsync', POSITION_WAIT_MS],
-  ['requestForegroundPermissionsAsync', PERMISSION_WAIT_MS],
-])('%s that never answers ends as slow', async (call, waitMs) => {
-  Location[call].mockImplementation(never);
+  ['a position', Location.getCurrentPositionAsync, POSITION_WAIT_MS],
+  ['a prompt', Location.requestForegroundPermissionsAsync, PERMISSION_WAIT_MS],
+])('%s that never comes back ends as slow', async (_name, call, waitMs) => {
+  call.mockImplementation(never);
   const outcome = findPosition(agree);
   await jest.advanceTimersByTimeAsync(waitMs);
   expect(await outcome).toEqual({ problem: 'slow' });

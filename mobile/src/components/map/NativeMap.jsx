@@ -32,7 +32,7 @@ export function NativeMap({
     [south, west, north, east],
   );
   useEffect(() => {
-    map.current?.animateToRegion?.(region);
+    map.current?.animateToRegion(region);
   }, [region]);
 
   return (
