@@ -34,6 +34,7 @@ test('Acceptance check 7: Incomplete résumé', async ({ server, person }) => {
   await expectPath(page, '/resume');
   const name = page.getByRole('textbox', { name: 'Name' });
   await expect(name).toHaveAttribute('aria-invalid', 'true');
+  await expect(shown(page, 'Still missing: name.')).toBeInViewport();
   await checkScreen(page, 'resume-incomplete');
   expect(await seeker.all('/applications')).toEqual([]);
 

@@ -49,15 +49,14 @@ function PersonFields({ form }) {
   );
 }
 
-function MissingNotice({ resume }) {
+/** Pinned above the form, which scrolls straight to the first missing field. */
+function MissingNotice({ missing }) {
   const t = useT();
-  const fields = missingResumeFields(resume).map((field) =>
-    t(`applications.sharing.fields.${field}`),
-  );
-  if (fields.length === 0) return null;
+  const fields = missing.map((field) => t(`applications.sharing.fields.${field}`));
   return (
     <Notice
       tone="warning"
+      className="m-2"
       title={t('resume.incomplete.title')}
       text={t('resume.incomplete.text', { fields: fields.join(t('kit.listSeparator')) })}
     />
@@ -71,6 +70,7 @@ function ResumeEditor({ resume, screen }) {
   const { form, saveThen } = useResumeForm(resume, { mustBeComplete: toSend });
   const { isDirty, isSubmitting } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
+  const missing = missingResumeFields(resume);
 
   const preview = () => router.push('/resume-preview');
   const save = saveThen(() => {
@@ -99,8 +99,12 @@ function ResumeEditor({ resume, screen }) {
   );
 
   return (
-    <Screen {...screen} className="gap-5 p-4" footer={footer}>
-      <MissingNotice resume={resume} />
+    <Screen
+      {...screen}
+      className="gap-5 p-4"
+      footer={footer}
+      toolbar={missing.length > 0 && <MissingNotice missing={missing} />}
+    >
       {!toSend && <RefreshCard />}
       <Section title={t('resume.person')}>
         <View className="gap-5">
