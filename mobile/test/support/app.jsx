@@ -17,5 +17,6 @@ export const currentPath = () => routerStore.getRouteInfo().pathname;
  */
 export async function renderApp(account, path = '/', overrides = {}) {
   if (account) await signInAs(account);
-  return render(<ExpoRoot context={getMockContext({ appDir, overrides })} location={path} />);
+  const context = Object.assign(getMockContext({ appDir, overrides }), { keys: routeFiles });
+  return render(<ExpoRoot context={context} location={path} />);
 }
