@@ -4,11 +4,10 @@ import { useDispatch } from 'react-redux';
 import { nextPathSet, useUser } from '@/store/session';
 import { FRESH_START, mayOpen } from '@/utils/routeAccess';
 
-function Restart({ route, navigation, comeBack }) {
+function Restart({ navigation, comeBack }) {
   const dispatch = useDispatch();
-  // Without its group, "/applications" would lose the web app's base, "/app", from its start.
-  const group = route.name.match(/^\(\w+\)/)?.[0];
-  const path = (group ? `/${group}` : '') + useUnstableGlobalHref();
+  // It includes the web app's base, so the router does not cut "/app" off "/applications" instead.
+  const path = useUnstableGlobalHref();
 
   useFocusEffect(
     useCallback(() => {
@@ -26,5 +25,5 @@ export function RouteGuard({ route, navigation, children }) {
 
   if (mayOpen(route.name, user)) return children;
   const comeBack = openedWithoutRole && !user?.role && !route.name.startsWith('(auth)');
-  return <Restart route={route} navigation={navigation} comeBack={comeBack} />;
+  return <Restart navigation={navigation} comeBack={comeBack} />;
 }
