@@ -32,12 +32,12 @@ test('Acceptance check 10: Chat', async ({ server, person }) => {
   await expect(shown(seeker, 'Start the chat')).toBeVisible();
   await checkScreen(seeker, 'chat-empty');
   await write(seeker, 'Is housing provided?');
+  await expect(hr.getByRole('alert')).toHaveText('New message: Is housing provided?');
   await expect(marks(seeker, 'Sent')).toBeVisible();
 
   await expect(tab(hr, /Messages.*1/)).toBeVisible();
   await expect(rows(hr)).toContainText(['王小明']);
   await expect(rows(hr)).toContainText(['Is housing provided?']);
-  await expect(hr.getByRole('alert')).toHaveText('New message: Is housing provided?');
   await checkScreen(hr, 'messages');
   expect(hr.network.calls.filter((call) => /^GET \/conversations\/(?!unread)/.test(call))).toEqual(
     [],

@@ -17,13 +17,14 @@ function useMessageAlerts(engine, ownId) {
   const t = useT();
   const pathname = usePathname();
   const wanted = useSelector(selectMessageAlerts);
+  const show = useLatest((path) => pathname !== path && router.push(path));
   const alert = useLatest(({ type, message }) => {
     if (!wanted || type !== 'message.new' || message.senderId === ownId) return;
     const path = `/chat/${message.conversationId}`;
     if (pathname === path) return;
     const characters = [...message.text.replace(/\s+/g, ' ')];
     const text = characters.splice(0, ALERT_CHARACTERS).join('') + (characters.length ? '…' : '');
-    toast.info(t('chat.alert', { text }), { onPress: () => router.push(path) });
+    toast.info(t('chat.alert', { text }), { onPress: () => show(path) });
   });
   useEffect(() => engine.subscribe(alert), [engine, alert]);
 }
