@@ -62,13 +62,17 @@ function checkPlace(query, context) {
   }
 }
 
+export const searchFilters = z.object({
+  category: unlessBlank(category),
+  payMin: typedNumber(z.number().min(0).max(LIMITS.pay).default(0)),
+  tags: z.preprocess(splitList, tags).default([]),
+});
+
 export const searchQuery = pageQuery
   .extend({
+    ...searchFilters.shape,
     q: keyword.default(''),
     city: optionalText(50).optional(),
-    category: unlessBlank(category),
-    payMin: typedNumber(z.number().min(0).max(LIMITS.pay).default(0)),
-    tags: z.preprocess(splitList, tags),
     lat: typedNumber(latitude.optional()),
     lng: typedNumber(longitude.optional()),
     radiusKm: typedNumber(radiusKm.optional()),

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/saved</Text>;
-}
+export { SavedJobsScreen as default } from '@/components/search/SavedJobsScreen';

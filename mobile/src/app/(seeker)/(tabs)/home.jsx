@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/(tabs)/home</Text>;
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

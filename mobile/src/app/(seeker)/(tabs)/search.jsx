@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/(tabs)/search</Text>;
-}
+export { SearchScreen as default } from '@/components/search/SearchScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/company/[id]</Text>;
-}
+export { CompanyScreen as default } from '@/components/jobDetail/CompanyScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(seeker)/job/[id]</Text>;
-}
+export { JobScreen as default } from '@/components/jobDetail/JobScreen';
