@@ -25,7 +25,7 @@ test('one phone number is one account, however it is typed', async () => {
     '+86 137-1234-0001',
     '008613712340001',
     '8613712340001',
-    '137.1234.0001',
+    '(+86) 137.1234.0001',
     '１３７１２３４０００１',
     '\u202d137\u00a01234\u00a00001\u202c',
   ]) {
@@ -40,7 +40,14 @@ test('parallel first sign-ins make one account', async () => {
 });
 
 test('what is not a phone number is refused at its field', async () => {
-  for (const typed of ['', '12345', 'call 13712340001', 13712340001]) {
+  for (const typed of [
+    '',
+    '12345',
+    '1371234000',
+    '137123400011',
+    'call 13712340001',
+    13712340001,
+  ]) {
     const { status, body } = await verify(typed);
     assert.deepEqual([status, Object.keys(body.fields)], [400, ['phone']], String(typed));
   }

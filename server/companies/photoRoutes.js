@@ -12,14 +12,21 @@ async function readUpload(request) {
   if (request.headers['content-length'] > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) {
     throw new ApiError('photo_too_large');
   }
-  try {
-    const part = await request.file();
-    return await part.toBuffer();
-  } catch (error) {
-    throw new ApiError(
-      error.code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'photo_missing',
-    );
-  }
+  return new Promise((resolve, reject) => {
+    const read = (part) => {
+      // toBuffer alone would refuse only after the whole upload had arrived.
+      part.file.once('limit', () => reject(new ApiError('photo_too_large')));
+      return part.toBuffer();
+    };
+    request
+      .file()
+      .then(read)
+      .then(resolve, ({ code }) =>
+        reject(
+          new ApiError(code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'photo_missing'),
+        ),
+      );
+  });
 }
 
 export default async function photoRoutes(app) {

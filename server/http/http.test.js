@@ -53,6 +53,10 @@ test(
       await answerToUnfinished('/jobs', {}, past(LIMITS.bodyBytes)),
       '413 body_too_large',
     );
+    assert.equal(
+      await answerToUnfinished('/uploads/licence', FORM, FORM_START, past(LIMITS.photoBytes)),
+      '413 photo_too_large',
+    );
   },
 );
 
