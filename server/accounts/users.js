@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { newId } from '../db/ids.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, notFound } from '../http/errors.js';
 
 export const ownsCompany = sql`exists (select from companies where owner_user_id = users.id)`;
 
@@ -33,6 +33,20 @@ export const findOrCreateUser = (db, clock, phone) =>
     .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
     .returningAll()
     .executeTakeFirstOrThrow();
+
+/**
+ * Puts one person's writes in one order, also against a change of role and the deletion of the
+ * account, so that limits hold under parallel requests.
+ */
+export const lockUser = (trx, userId, role) =>
+  trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('role', '=', role)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
 
 export async function chooseRole(trx, _clock, userId, role) {
   // Waits for a first résumé, conversation or company that is being stored at this moment.

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '../../domain/limits.js';
 import { licenceUploadView } from '../../domain/schemas/companies.js';
@@ -12,21 +13,13 @@ async function readUpload(request) {
   if (request.headers['content-length'] > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) {
     throw new ApiError('photo_too_large');
   }
-  return new Promise((resolve, reject) => {
-    const read = (part) => {
-      // toBuffer alone would refuse only after the whole upload had arrived.
-      part.file.once('limit', () => reject(new ApiError('photo_too_large')));
-      return part.toBuffer();
-    };
-    request
-      .file()
-      .then(read)
-      .then(resolve, ({ code }) =>
-        reject(
-          new ApiError(code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'photo_missing'),
-        ),
-      );
-  });
+  const part = await request.file().catch(() => undefined);
+  if (!part) throw new ApiError('photo_missing');
+  // toBuffer alone would refuse only after the whole upload had arrived.
+  const bytes = await Promise.race([part.toBuffer(), once(part.file, 'limit')]).catch(() => {});
+  if (part.file.truncated) throw new ApiError('photo_too_large');
+  if (!bytes) throw new ApiError('photo_unreadable');
+  return bytes;
 }
 
 export default async function photoRoutes(app) {

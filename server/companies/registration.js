@@ -1,12 +1,14 @@
 import { COMPANY_FIELDS } from '../../domain/companyStatus.js';
 import { flagCompany } from '../../domain/flags/index.js';
 import { changedFields } from '../../domain/records.js';
+import { lockUser } from '../accounts/users.js';
 import { newId } from '../db/ids.js';
 import { ApiError } from '../http/errors.js';
 import { assertNotSuspended, lockCompany, saveCompany, statusAfterMove } from './companyStore.js';
 import { assertOwnPhoto } from './licencePhotos.js';
 
 export async function registerCompany(trx, clock, ownerUserId, details) {
+  await lockUser(trx, ownerUserId, 'employer');
   await assertOwnPhoto(trx, ownerUserId, details.licenceImageUrl);
   return trx
     .insertInto('companies')

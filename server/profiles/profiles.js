@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { secondsUntilRefresh } from '../../domain/resume.js';
-import { ApiError, invalidField, notFound } from '../http/errors.js';
+import { lockUser } from '../accounts/users.js';
+import { ApiError, invalidField } from '../http/errors.js';
 import { requireCity } from '../places/cities.js';
 
 // The résumé and the subscription are two views of one row of seeker_profiles.
@@ -40,19 +41,7 @@ export async function loadProfile(db, userId) {
   return profile ?? { ...EMPTY_PROFILE, userId };
 }
 
-/**
- * Puts one seeker's sends, refreshes and disclosures in one order, also against the deletion of
- * the account, so that limits hold under parallel requests.
- */
-export const lockSeeker = (trx, userId) =>
-  trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('role', '=', 'seeker')
-    .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+export const lockSeeker = (trx, userId) => lockUser(trx, userId, 'seeker');
 
 const unknownStation = () =>
   invalidField('stationId', {
