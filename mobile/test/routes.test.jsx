@@ -77,7 +77,8 @@ test('/restore renders for a deleted account', async () => {
 
 test(`${REACHED_BY_TAPS.join(', ')} lead a new user to quick registration`, async () => {
   await renderApp(null);
-  fireEvent.press(await screen.findByText('Agree and continue'));
+  await screen.findByText('Items collected');
+  fireEvent.press(screen.getByText('Agree and continue'));
   fireEvent.press(await screen.findByText('Continue with phone number'));
   fireEvent.changeText(await screen.findByLabelText('Phone number'), '137 0000 0001');
   fireEvent.press(screen.getByText('Get code'));

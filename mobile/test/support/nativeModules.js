@@ -44,6 +44,7 @@ jest.mock('react-native-maps', () => {
 });
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'file:///app' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 

@@ -74,7 +74,9 @@ function HeldData({ rowKey }) {
           <ListRow list="collected" row={row} />
         </Group>
       )}
-      <QueryView query={query}>{(data) => <Records {...data} />}</QueryView>
+      <QueryView query={query}>
+        {({ stored, groups }) => <Records stored={stored} groups={groups} />}
+      </QueryView>
       {isOwnRow && CHOICES_BY_ROW[rowKey] && (
         <Choices only={CHOICES_BY_ROW[rowKey]} onChanged={refetch} />
       )}
