@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, Text, View } from 'react-native';
-import { JobStatePill, PayText } from '@/components/jobs';
-import { Avatar, StatusPill, useFormat } from '@/components/ui';
+import { CompanyAvatar, JobStatePill, PayText } from '@/components/jobs';
+import { StatusPill, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
 import { ApplicationChatButton } from './ApplicationChatButton';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
@@ -18,7 +18,7 @@ export function ApplicationRow({ application }) {
         onPress={() => router.push(applicationPath(id))}
         className="flex-row gap-2.5 rounded-2xl p-3.5 active:opacity-60"
       >
-        <Avatar name={job.company.name} size={40} />
+        <CompanyAvatar company={job.company} size={40} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-start gap-x-2">
             <Text

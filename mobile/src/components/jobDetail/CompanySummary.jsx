@@ -1,5 +1,6 @@
 import { Text, View } from 'react-native';
-import { Avatar, useFormat, VerifiedMark } from '@/components/ui';
+import { CompanyAvatar } from '@/components/jobs';
+import { useFormat, VerifiedMark } from '@/components/ui';
 import { useT } from '@/locales';
 
 export function CompanySummary({ company }) {
@@ -8,7 +9,7 @@ export function CompanySummary({ company }) {
   return (
     <View className="gap-2.5">
       <View className="flex-row items-center gap-3">
-        <Avatar name={company.name} size={48} />
+        <CompanyAvatar company={company} size={48} />
         <View className="flex-1 items-start gap-1">
           <Text className="text-lg font-bold leading-6 text-ink">{company.name}</Text>
           {company.verified && <VerifiedMark />}

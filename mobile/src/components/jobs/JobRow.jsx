@@ -1,7 +1,8 @@
 import { Pressable, Text, View } from 'react-native';
-import { Avatar, StatusPill, useFormat, VerifiedMark } from '@/components/ui';
+import { StatusPill, useFormat, VerifiedMark } from '@/components/ui';
 import { useT } from '@/locales';
 import { BenefitTags } from './BenefitTags';
+import { CompanyAvatar } from './CompanyAvatar';
 import { JobStatePill } from './JobStatePill';
 import { PayText } from './PayText';
 
@@ -26,7 +27,7 @@ export function JobRow({ job, onPress, action, showCity }) {
         onPress={onPress}
         className="flex-row gap-2.5 rounded-2xl px-3.5 pt-3.5 active:opacity-60"
       >
-        <Avatar name={job.company.name} size={40} />
+        <CompanyAvatar company={job.company} size={40} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-start gap-x-2">
             <Text

@@ -1,4 +1,5 @@
 export { BenefitTags } from './BenefitTags';
+export { CompanyAvatar } from './CompanyAvatar';
 export { JobRow } from './JobRow';
 export { JobStatePill } from './JobStatePill';
 export { JobTerms } from './JobTerms';
