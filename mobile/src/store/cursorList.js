@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 /**
  * The options of `build.infiniteQuery` for a list that answers `{items, nextCursor}`.
  * `toRequest(arg)` gives a path or `{url, params}`; the cursor is added here.
@@ -16,8 +14,3 @@ export const cursorList = (toRequest, options) => ({
   },
   ...options,
 });
-
-/** The items of all loaded pages; the same array for as long as `data` is the same. */
-export const listItems = createSelector([(data) => data?.pages], (pages = []) =>
-  pages.flatMap((page) => page.items),
-);

@@ -2,7 +2,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Row, useConfirm } from '@/components/ui';
+import { Row, toast, useConfirm } from '@/components/ui';
 import { useT } from '@/locales';
 import { askNotificationPermission, readNotificationPermission } from '@/services/notifications';
 import { api } from '@/store/api';
@@ -34,6 +34,7 @@ export function DailyPicksRow() {
   }
 
   async function toggle(on) {
+    if (permission === 'unsupported') return toast.info(t('settings.dailyPicksHint.unsupported'));
     const answer = on ? await askNotificationPermission({ again: true }) : permission;
     setPermission(answer);
     dispatch(preferencesChanged({ dailyPicks: on }));
@@ -49,7 +50,6 @@ export function DailyPicksRow() {
       label={t('settings.dailyPicks')}
       hint={t(`settings.dailyPicksHint.${blocked ? permission : 'usual'}`)}
       checked={wanted && permission === 'granted'}
-      disabled={permission === 'unsupported'}
       onToggle={toggle}
     />
   );

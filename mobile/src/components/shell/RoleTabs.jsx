@@ -38,7 +38,13 @@ export function RoleTabs({ tabs }) {
         tabBarActiveTintColor: colors.white,
         tabBarInactiveTintColor: colors['on-ink'],
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, marginHorizontal: -5, maxWidth: '130%' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 11,
+          lineHeight: 15,
+          marginHorizontal: -5,
+          maxWidth: '130%',
+        },
         tabBarBadgeStyle: { backgroundColor: colors.link, color: colors.white, fontSize: 11 },
       }}
     >

@@ -9,7 +9,7 @@ export default {
   retry: 'Retry',
   save: 'Save',
   demo: 'Demo',
-  offline: 'No connection. You can read what is saved on this device.',
+  offline: 'Offline. Reading only.',
   reconnect: 'Reconnect',
   crash: {
     title: 'This screen ran into a problem',

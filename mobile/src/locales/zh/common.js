@@ -9,7 +9,7 @@ export default {
   retry: '重试',
   save: '保存',
   demo: '演示',
-  offline: '网络未连接，仍可查看本机保存的内容。',
+  offline: '网络未连接，暂时只能查看',
   reconnect: '重新连接',
   crash: {
     title: '这个页面出了问题',
