@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/company-form</Text>;
-}
+export { CompanyFormScreen as default } from '@/components/company/CompanyFormScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/company</Text>;
-}
+export { CompanyStatusScreen as default } from '@/components/company/CompanyStatusScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/job-form</Text>;
-}
+export { JobEditorScreen as default } from '@/components/jobEditor/JobEditorScreen';

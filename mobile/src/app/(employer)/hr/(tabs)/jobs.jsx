@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/(tabs)/jobs</Text>;
-}
+export { OwnJobsScreen as default } from '@/components/ownJobs/OwnJobsScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(employer)/hr/job/[id]</Text>;
-}
+export { OwnJobScreen as default } from '@/components/ownJobs/OwnJobScreen';
