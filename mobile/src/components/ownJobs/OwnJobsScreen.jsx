@@ -87,7 +87,6 @@ export function OwnJobsScreen() {
       tab
       scroll={false}
       title={t('common.tabs.jobs')}
-      subtitle={company?.name}
       actions={
         canPost && (
           <Button
