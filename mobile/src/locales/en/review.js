@@ -1,1 +1,262 @@
-export default {};
+export default {
+  approve: 'Approve',
+  reject: 'Reject',
+  skip: 'Skip',
+  next: 'Next item',
+  checkAgain: 'Check again',
+  oldestFirst: 'Oldest first',
+  waiting: 'Waiting %{time}',
+  place: 'Address and pin',
+  reason: 'Reason',
+  commonReasons: 'Common reasons',
+  rejectedFor: 'Why it was rejected',
+  suspendedFor: 'Why it was suspended',
+  sinceApproval: 'Changed since the last approval',
+  flagFound: '%{label}: %{found}',
+  item: {
+    companies: 'Company review',
+    jobs: 'Job review',
+    reports: 'Report',
+  },
+  statuses: {
+    pending: 'In review',
+    verified: 'Verified',
+    rejected: 'Rejected',
+    suspended: 'Suspended',
+  },
+  queue: {
+    title: 'Review queue',
+    companies: 'Companies',
+    jobs: 'Jobs',
+    flagged: 'Flagged %{number}',
+    changed: 'Changed',
+    none: {
+      companies: 'No companies are waiting',
+      jobs: 'No jobs are waiting',
+    },
+    noneFlagged: 'Nothing here is flagged',
+    noneText: 'New submissions appear here by themselves.',
+    showAll: 'Show all',
+  },
+  edited: {
+    text: 'The employer edited this after you opened it. This is the new version: check it before you decide.',
+    changes: 'Changed since you opened it',
+    checked: 'I have checked the new version',
+  },
+  overtaken: {
+    companies: 'This company has already been dealt with. Its present status is shown above.',
+    jobs: 'This job has already been decided, or its employer closed it. Its present status is shown above.',
+    reports: 'This report has already been settled.',
+  },
+  decided: {
+    approve: 'Approved',
+    reject: 'Rejected, with your reason',
+    suspend: 'Company suspended',
+    reinstate: 'Company reinstated',
+    release: 'Credit code released',
+    takedown: 'Job taken down',
+    dismiss: 'Report dismissed',
+  },
+  ask: {
+    reject: {
+      title: 'Reason for rejecting',
+      text: 'The employer reads this, corrects it and can send it again.',
+      confirm: 'Reject',
+    },
+    suspend: {
+      title: 'Suspend company',
+      text: 'All live and paused jobs of %{name} are removed for good, and its chats become read-only. The employer reads your reason.',
+      confirm: 'Suspend',
+    },
+    reinstate: {
+      title: 'Reinstate company',
+      text: '%{name} returns to the status it had, or to review if its code was released. Removed jobs stay removed.',
+      confirm: 'Reinstate',
+    },
+    release: {
+      title: 'Release the credit code',
+      text: '%{name} gives up the code and is no longer verified, so its jobs cannot be found. Another company can then be approved with the code.',
+      confirm: 'Release',
+    },
+  },
+  reasons: {
+    unreadable: {
+      label: 'Photo unreadable',
+      text: 'The licence photo cannot be read. Send a sharp photo of the whole licence.',
+    },
+    mismatch: {
+      label: 'Details differ',
+      text: 'The name or credit code differs from the licence.',
+    },
+    notLicence: {
+      label: 'Not a valid licence',
+      text: 'The photo does not show a valid business licence.',
+    },
+    agency: {
+      label: 'Agency',
+      text: 'Only direct employers can recruit here, not agencies or labour dispatch.',
+    },
+    codeHeld: {
+      label: 'Code already in use',
+      text: 'Another account already holds this credit code.',
+    },
+    fee: {
+      label: 'Charges a fee',
+      text: 'Job seekers must not be charged any fee or deposit.',
+    },
+    agencyWork: {
+      label: 'Not a direct hire',
+      text: 'Post only jobs at your own company.',
+    },
+    contact: {
+      label: 'Contact details',
+      text: 'Remove phone numbers and WeChat ids, and use the chat.',
+    },
+    discrimination: {
+      label: 'Discrimination',
+      text: 'Remove limits on sex, ethnicity or household registration.',
+    },
+    pay: {
+      label: 'Pay unrealistic',
+      text: 'Give the pay that a new hire really earns.',
+    },
+    place: {
+      label: 'Wrong place',
+      text: 'The pin does not match the city or the address.',
+    },
+    vague: {
+      label: 'Too vague',
+      text: 'Say what the work is and what the hours are.',
+    },
+    charged: {
+      label: 'Charged seekers',
+      text: 'The company charged job seekers a fee.',
+    },
+    fakeJobs: {
+      label: 'Fake jobs',
+      text: 'The company posted jobs that are not real.',
+    },
+    notOwner: {
+      label: 'Not its licence',
+      text: 'The licence belongs to another company.',
+    },
+    newAccount: {
+      label: 'Moved to a new account',
+      text: 'The company now recruits from another account.',
+    },
+  },
+  flags: {
+    fee: {
+      label: 'Fee',
+      text: 'The text seems to charge the worker. Reject it if so, even when the money is refundable.',
+    },
+    fee_denied: {
+      label: 'Says no fee',
+      text: 'A fee is only denied, waived or paid by the employer. That is usually fine.',
+    },
+    agency: {
+      label: 'Possible agency',
+      text: 'The wording suggests an agency or labour dispatch. Check that this is a direct employer.',
+    },
+    contact: {
+      label: 'Contact details',
+      text: 'A phone number or WeChat id leads seekers out of the app, where nobody checks what is said.',
+    },
+    discrimination: {
+      label: 'Discrimination',
+      text: 'The job seems open to only one sex, ethnicity or household registration.',
+    },
+    pay_range: {
+      label: 'Wide pay range',
+      text: 'The maximum is over three times the minimum, so it may be bait.',
+    },
+    pin_far: {
+      label: 'Pin far from city',
+      text: 'The pin is this far from the centre of the named city. Compare it with the address.',
+    },
+    credit_code_checksum: {
+      label: 'Check digit wrong',
+      text: 'The code may be mistyped. Compare each character with the licence.',
+    },
+    credit_code_duplicate: {
+      label: 'Duplicate code',
+      text: 'Another account gave the same code. Find out whose licence it is.',
+    },
+  },
+  job: {
+    unverified: 'Company not verified',
+    openCompany: 'Open the company',
+    blockedBy: {
+      pending: 'The company is still waiting for review. Decide on it first.',
+      rejected: 'The company was rejected. This job can be approved once the company is.',
+      suspended: 'The company is suspended, so this job cannot be approved.',
+    },
+  },
+  company: {
+    name: 'Company name',
+    creditCode: 'Unified social credit code',
+    contactRole: 'Contact’s role',
+    sameCode: 'Same credit code',
+    holder: '%{status} · holds the code',
+    claimant: '%{status} · does not hold the code',
+    heldNote: 'No other company can be approved with a code while it is held.',
+  },
+  licence: {
+    title: 'Business licence',
+    lastApproved: 'Last approved licence',
+    earlier: 'The earlier photo',
+    replaced: 'A new photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    turn: 'Turn the photo',
+    failed: 'The photo did not load. A company cannot be approved without it.',
+  },
+  directory: {
+    search: 'Name or credit code',
+    status: 'Status',
+    all: 'All',
+    newestFirst: 'Newest first',
+    joined: 'Joined %{day}',
+    none: 'No companies yet',
+    noneText: 'A company appears here once an employer submits it.',
+    noMatch: 'No company matches',
+    noMatchText: 'Try part of the name or code, or another status.',
+  },
+  history: {
+    title: 'History',
+    earlier: 'Show earlier entries',
+    registered: 'Registered',
+    you: 'by you',
+    reviewer: 'by reviewer %{id}',
+    actions: {
+      company_approve: 'Company approved',
+      company_reject: 'Company rejected',
+      company_suspend: 'Suspended by a reviewer',
+      company_reinstate: 'Reinstated',
+      company_release: 'Code released',
+      job_approve: 'Job approved: %{title}',
+      job_reject: 'Job rejected: %{title}',
+      report_takedown: 'Job taken down: %{title}',
+      report_dismiss: 'Report dismissed: %{title}',
+    },
+  },
+  reports: {
+    none: 'No open reports',
+    noneText: 'When a seeker reports a job, it appears here.',
+    onJob: '%{number} open reports',
+    actioned: 'Taken down',
+    dismissed: 'Dismissed',
+    noNote: 'The seeker left no note.',
+    asReported: 'The text as reported',
+    jobNow: 'The job now',
+    chat: 'Chat copied with the report',
+    seeker: 'Seeker',
+    employer: 'Employer',
+    erased: '(erased)',
+    dismiss: 'Dismiss',
+    takeDown: 'Take down',
+    takeDownTitle: 'Take this job down?',
+    takeDownText:
+      'It cannot be published again, its chats become read-only, and all its open reports are settled.',
+  },
+};

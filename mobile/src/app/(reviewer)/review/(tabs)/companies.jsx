@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/(tabs)/companies</Text>;
-}
+export { CompaniesScreen as default } from '@/components/review/CompaniesScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/(tabs)/queue</Text>;
-}
+export { QueueScreen as default } from '@/components/review/QueueScreen';

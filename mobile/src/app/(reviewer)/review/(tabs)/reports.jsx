@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/(tabs)/reports</Text>;
-}
+export { ReportsScreen as default } from '@/components/review/ReportsScreen';

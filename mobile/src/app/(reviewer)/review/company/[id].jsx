@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/company/[id]</Text>;
-}
+export { CompanyReviewScreen as default } from '@/components/review/CompanyReviewScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/job/[id]</Text>;
-}
+export { JobReviewScreen as default } from '@/components/review/JobReviewScreen';

@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function PendingRoute() {
-  return <Text>(reviewer)/review/report/[id]</Text>;
-}
+export { ReportReviewScreen as default } from '@/components/review/ReportReviewScreen';
