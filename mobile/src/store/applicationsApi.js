@@ -39,11 +39,6 @@ export const applicationsApi = api.injectEndpoints({
       }),
       invalidatesTags: ['Application', 'Applicant', 'Conversation'],
     }),
-    getJobChoices: build.infiniteQuery(
-      cursorList((params) => ({ url: '/companies/mine/jobs', params }), {
-        providesTags: ['OwnJob'],
-      }),
-    ),
   }),
 });
 
@@ -54,5 +49,4 @@ export const {
   useGetApplicantsInfiniteQuery,
   useGetApplicantQuery,
   useSetApplicationStatusMutation,
-  useGetJobChoicesInfiniteQuery,
 } = applicationsApi;

@@ -9,7 +9,8 @@ import { preferencesSlice } from './preferences';
 import { searchStateSlice } from './searchState';
 import { selectUser } from './session';
 
-// Raise it when a kept slice changes shape: what an older release wrote is then ignored.
+// The outbox and drafts hold text that exists nowhere else. So when a kept slice changes shape, raise
+// this and convert the older format in `readSlice`; test/storedData.test.jsx opens each one.
 const VERSION = 1;
 const DEVICE = 'device';
 

@@ -2,12 +2,12 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import { PagedList, Row, Sheet, useFormat } from '@/components/ui';
 import { dotted } from '@/components/resume/useResumeText';
 import { useT } from '@/locales';
-import { useGetJobChoicesInfiniteQuery } from '@/store/applicationsApi';
+import { useGetOwnJobsInfiniteQuery } from '@/store/hiringApi';
 
 function JobChoices({ status, anyLabel, emptyText, onPick }) {
   const t = useT();
   const format = useFormat();
-  const query = useGetJobChoicesInfiniteQuery({ status });
+  const query = useGetOwnJobsInfiniteQuery({ status });
   return (
     <PagedList
       flush
