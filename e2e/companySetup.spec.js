@@ -63,7 +63,7 @@ test('a refused file, a failed upload and a reload lose nothing', async ({ serve
     [Buffer.from('not a photo'), 'image/jpeg'],
     [whole.subarray(0, whole.length / 2), 'image/jpeg'],
   ]) {
-    await button(page, 'Previous').click();
+    await page.reload();
     await expect(input(page, 'Company name')).toHaveValue(company.name);
     await button(page, 'Next').click();
     await chooseLicenceFile(page, bytes, type);

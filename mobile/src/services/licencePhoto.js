@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { assertWholePhoto } from './wholePhoto';
 
 // Keeps a licence's small print readable in an upload that a weak signal can carry.
 const LONGEST_SIDE = 2000;
@@ -28,7 +29,9 @@ export async function chooseLicencePhoto(source) {
   const launch = fromCamera ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   try {
     const { canceled, assets } = await launch(PHOTOS_ONLY);
-    return canceled ? {} : { file: await toSmallJpeg(assets[0]) };
+    if (canceled) return {};
+    await assertWholePhoto(assets[0]);
+    return { file: await toSmallJpeg(assets[0]) };
   } catch {
     return { problem: 'unreadable' };
   }
