@@ -28,7 +28,7 @@ async function openJob(server, resume) {
 test('Acceptance check 7: Incomplete résumé', async ({ server, person }) => {
   const { job, seeker } = await openJob(server, { name: null });
   const page = await person(seeker, `/job/${job.id}`);
-  await expect(shown(page, '上海青禾仓储有限公司 gets what you have filled in')).toBeVisible();
+  await expect(shown(page, '上海青禾仓储有限公司 gets these details')).toBeVisible();
   await button(page, 'Send résumé').click();
 
   await expectPath(page, '/resume');
@@ -103,7 +103,7 @@ test('an employer moves an applicant on, and the seeker sees it live', async ({
   const rows = hr.getByTestId('applicant-row');
   await expect(rows).toHaveCount(1);
   await seeker.post(`/jobs/${job.id}/apply`);
-  const page = await person(seeker, '/applications');
+  const page = await person(seeker, '/sent');
   const mine = page.getByTestId('application-row');
   await expect(rows.filter({ hasText: '李娜' })).toContainText('New');
   await checkScreen(hr, 'applicants');
@@ -141,7 +141,7 @@ test('a seeker sees changed terms and withdraws, which hides the résumé', asyn
   const hr = await person(employer, `/hr/applicant/${id}`, { language: 'zh' });
   await expect(shown(hr, '李娜')).toBeVisible();
 
-  const page = await person(seeker, '/applications', { language: 'zh' });
+  const page = await person(seeker, '/sent', { language: 'zh' });
   await expect(shown(page, '条件有变')).toBeVisible();
   await checkScreen(page, 'applications');
   await shown(page, job.title).click();
@@ -156,7 +156,7 @@ test('a seeker sees changed terms and withdraws, which hides the résumé', asyn
   await page.reload();
   await expect(shown(page, '投递已撤回')).toBeVisible();
   await button(page, '返回').click();
-  await expectPath(page, '/applications');
+  await expectPath(page, '/sent');
 });
 
 test('an employer finds a visible seeker and starts a chat', async ({ server, person }) => {

@@ -194,5 +194,5 @@ test('a seeker shares a number, is warned of a fee, reports and blocks', async (
   await expect(hr.getByRole('textbox')).toBeVisible();
 
   await page.getByRole('link', { name: '已投递' }).click();
-  await expectPath(page, `/application/${application.id}`);
+  await expectPath(page, `/sent-resume/${application.id}`);
 });

@@ -61,7 +61,7 @@ test('a link to a chat or to Applications opens it after sign-in and after a rel
   const seeker = await server.seeker();
   const conversation = await seeker.post('/conversations', { jobId: job.id });
 
-  for (const path of [`/chat/${conversation.id}`, '/applications']) {
+  for (const path of [`/chat/${conversation.id}`, '/sent']) {
     const page = await person(null, path);
     await acceptLists(page);
     await signIn(page, seeker.phone);

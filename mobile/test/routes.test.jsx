@@ -39,7 +39,7 @@ beforeAll(async () => {
   parameters = {
     '/job/[id]': job.id,
     '/company/[id]': employer.company.id,
-    '/application/[id]': application.id,
+    '/sent-resume/[id]': application.id,
     '/chat/[id]': conversation.id,
     '/my-data/[key]': collected[0].key,
     '/hr/job/[id]': job.id,

@@ -5,7 +5,6 @@ import { StatusPill, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
 import { ApplicationChatButton } from './ApplicationChatButton';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
-import { applicationPath } from './paths';
 
 export function ApplicationRow({ application }) {
   const t = useT();
@@ -15,7 +14,7 @@ export function ApplicationRow({ application }) {
     <View testID="application-row" className="rounded-2xl bg-white">
       <Pressable
         role="button"
-        onPress={() => router.push(applicationPath(id))}
+        onPress={() => router.push(`/sent-resume/${id}`)}
         className="flex-row gap-2.5 rounded-2xl p-3.5 active:opacity-60"
       >
         <CompanyAvatar company={job.company} size={40} />

@@ -9,7 +9,6 @@ import { useGetApplicationQuery } from '@/store/applicationsApi';
 import { useIsOnline } from '@/store/connectivity';
 import { ApplicationChatButton } from './ApplicationChatButton';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
-import { APPLICATIONS_PATH } from './paths';
 import { Timeline } from './Timeline';
 import { useStatusChange } from './useStatusChange';
 
@@ -70,7 +69,7 @@ export function ApplicationScreen() {
   return (
     <Screen
       title={t('applications.one')}
-      backTo={APPLICATIONS_PATH}
+      backTo="/sent"
       footer={query.currentData && <Actions application={query.currentData} />}
     >
       <QueryView query={query}>{(application) => <Details application={application} />}</QueryView>

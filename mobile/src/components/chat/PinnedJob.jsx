@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { router } from 'expo-router';
 import { Pressable, Text, View } from 'react-native';
 import { ApplicationStatusPill } from '@/components/applications/ApplicationStatusPill';
-import { applicationPath } from '@/components/applications/paths';
 import { JobStatePill, PayText } from '@/components/jobs';
 import { StatusPill } from '@/components/ui';
 import { useT } from '@/locales';
@@ -10,7 +9,7 @@ import { useUser } from '@/store/session';
 import { colors } from '@/styles/colors';
 
 const PATHS = {
-  seeker: { job: (id) => `/job/${id}`, application: applicationPath },
+  seeker: { job: (id) => `/job/${id}`, application: (id) => `/sent-resume/${id}` },
   employer: { job: (id) => `/hr/job/${id}`, application: (id) => `/hr/applicant/${id}` },
 };
 

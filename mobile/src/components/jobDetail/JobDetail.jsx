@@ -114,7 +114,7 @@ export function JobDetail({ job }) {
           text={t('jobs.detail.applied')}
           action={{
             label: t('jobs.detail.application'),
-            onPress: () => router.push(`/application/${job.applicationId}`),
+            onPress: () => router.push(`/sent-resume/${job.applicationId}`),
           }}
         />
       )}

@@ -33,6 +33,11 @@ export function DrawnMap(props) {
     zoomIn: t('places.map.zoomIn'),
     zoomOut: t('places.map.zoomOut'),
     jobs: t('places.map.jobs', { number: '#' }),
+    // An import does not record its source, so any metro line may have come from OpenStreetMap.
+    credits: [
+      t('places.map.townsCredit'),
+      ...(places.lines.length > 0 ? [t('places.map.metroCredit')] : []),
+    ],
   };
 
   return <LeafletHost {...props} places={places} words={words} onMove={setLookingAt} />;

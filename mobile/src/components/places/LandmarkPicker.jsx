@@ -6,7 +6,7 @@ import { useT } from '@/locales';
 import { useLandmarksInfiniteQuery } from '@/store/placesApi';
 import { PickerSheet } from './PickerSheet';
 
-function LandmarkList({ city, search, onPick }) {
+function LandmarkList({ city, search, instead, onPick }) {
   const t = useT();
   const { placeName } = useFormat();
   const query = useLandmarksInfiniteQuery({ city, q: search || undefined }, { skip: !city });
@@ -28,7 +28,12 @@ function LandmarkList({ city, search, onPick }) {
       empty={
         search
           ? { icon: SearchX, title: t('places.landmark.noMatch'), text: t('places.tryAgain') }
-          : { icon: Landmark, title: t('places.landmark.none'), text: t('places.useMap') }
+          : {
+              icon: Landmark,
+              title: t('places.landmark.none'),
+              text: t('places.useMap'),
+              action: instead,
+            }
       }
     />
   );

@@ -124,7 +124,7 @@ function Stations({ city, lines, search, onPick, onPickLine }) {
   );
 }
 
-function Network({ city, ...props }) {
+function Network({ city, instead, ...props }) {
   const t = useT();
   const lines = useLinesQuery(city, { skip: !city });
   if (!city) return <EmptyState icon={TrainFront} title={t('places.cityFirst')} />;
@@ -138,6 +138,7 @@ function Network({ city, ...props }) {
             icon={TrainFront}
             title={t('places.station.none')}
             text={t('places.useMap')}
+            action={instead}
           />
         )
       }

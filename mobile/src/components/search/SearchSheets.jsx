@@ -42,6 +42,13 @@ export function SearchSheets({ search, places }) {
   const { criteria, change } = search;
   const { city } = criteria;
   const sheet = (name) => ({ open: places.picker === name, onClose: () => places.close(name) });
+  const searchNearby = (name) => ({
+    label: t('search.nearby.instead'),
+    onPress() {
+      places.close(name);
+      places.chooseMode('nearby');
+    },
+  });
 
   return (
     <>
@@ -53,12 +60,14 @@ export function SearchSheets({ search, places }) {
       />
       <StationPicker
         {...sheet('metro')}
+        instead={searchNearby('metro')}
         city={city}
         onPick={(station) => change({ station, line: null })}
         onPickLine={({ id, name }) => change({ line: { id, name }, station: null })}
       />
       <LandmarkPicker
         {...sheet('landmark')}
+        instead={searchNearby('landmark')}
         city={city}
         onPick={(landmark) => change({ landmark })}
       />

@@ -47,10 +47,11 @@ export function AppFrame() {
           <ConsentGate>
             {hasConsented && (
               <>
-                <OfflineBanner>
-                  <RootStack />
-                </OfflineBanner>
-                <DemoMark />
+                <DemoMark>
+                  <OfflineBanner>
+                    <RootStack />
+                  </OfflineBanner>
+                </DemoMark>
                 {user && <AccountServices key={user.id} user={user} />}
               </>
             )}

@@ -6,7 +6,6 @@ import { FRESH_START, mayOpen } from '@/utils/routeAccess';
 
 function Restart({ navigation, comeBack }) {
   const dispatch = useDispatch();
-  // It includes the web app's base, so the router does not cut "/app" off "/applications" instead.
   const path = useUnstableGlobalHref();
 
   useFocusEffect(

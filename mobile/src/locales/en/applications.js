@@ -24,7 +24,7 @@ export default {
   },
   sharing: {
     title: 'What sending shares',
-    text: '%{company} gets what you have filled in of: %{fields}. It does not get your phone number or home location.',
+    text: '%{company} gets these details, if you filled them in: %{fields}. It does not get your phone number or home location.',
     preview: 'See what they see',
     fields: {
       name: 'name',
@@ -89,7 +89,7 @@ export default {
       label: 'Withdraw',
       question: 'Withdraw this application?',
       effect: 'The company will no longer see your résumé, and you cannot apply to this job again.',
-      done: 'You have withdrawn it',
+      done: 'Application withdrawn',
     },
   },
   company: {

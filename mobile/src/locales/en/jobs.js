@@ -9,8 +9,8 @@ export default {
     promiseText: 'Our staff check every company and every post by hand.',
     count: { one: '1 pick for you', other: '%{count} picks for you' },
     empty: 'No new picks today; widen categories or pay.',
-    edit: 'Change what I want',
-    wishes: 'My job wishes',
+    edit: 'Change preferences',
+    wishes: 'Job preferences',
   },
   detail: {
     title: 'Job',

@@ -1,7 +1,7 @@
 export default {
   cityFirst: 'Choose a city first',
   tryAgain: 'Try a shorter name, its pinyin or its initials.',
-  useMap: 'Use your location or a point on the map instead.',
+  useMap: 'You can use your location or a point on the map.',
   city: {
     title: 'Choose a city',
     search: 'City name or pinyin',
@@ -30,6 +30,8 @@ export default {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     jobs: '%{number} jobs',
+    townsCredit: 'Towns © GeoNames, CC BY 4.0',
+    metroCredit: 'May include data © OpenStreetMap',
     missing: 'The map did not load',
   },
   pin: {

@@ -116,7 +116,7 @@ export default {
       now: 'Your résumé and your name in chats are hidden, open applications are withdrawn, and you are signed out everywhere.',
       meanwhile: 'You can sign in to restore the account. Withdrawn applications stay withdrawn.',
       after:
-        'Your number, résumé, wishes, saved jobs, report notes and the text of your messages are erased for good.',
+        'Your number, résumé, job preferences, saved jobs, report notes and the text of your messages are erased for good.',
     },
     employer: {
       now: 'All your jobs close, your chats become read-only, and you are signed out everywhere.',
@@ -152,7 +152,7 @@ export default {
     seekerConversations: 'Your chats',
     employerConversations: 'Your chats',
     decisions: 'Your decisions',
-    wishes: 'Your job wishes',
+    wishes: 'Your job preferences',
     resume: 'Your résumé',
     home: 'Your home',
     digest: 'Daily reminder',

@@ -1,7 +1,7 @@
 export default {
   title: 'My résumé',
   person: 'About you',
-  wishes: 'The work I want',
+  wishes: 'Job preferences',
   visibility: 'Who can see it',
   saved: 'Résumé saved',
   savedToSend: 'Résumé saved. You can send it now.',
@@ -14,7 +14,7 @@ export default {
   },
   underAYear: 'Under a year',
   payFrom: 'From %{pay}',
-  payOpen: 'Pay open',
+  payOpen: 'Pay negotiable',
   refreshed: 'Refreshed %{when}',
   genders: {
     male: 'Male',
@@ -29,7 +29,7 @@ export default {
     categories: 'Kinds of work',
     categoriesHint: 'Choose 1 to %{most}.',
     city: 'City',
-    payMin: 'Lowest monthly pay',
+    payMin: 'Minimum monthly pay',
     perMonth: '/month',
     needsHousing: 'I need housing',
     needsHousingHint: 'Daily picks then show only jobs with housing.',

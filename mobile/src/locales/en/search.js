@@ -10,7 +10,8 @@ export default {
   modes: { anywhere: 'All', nearby: 'Nearby', metro: 'Metro', landmark: 'Landmark' },
   nearby: {
     radius: 'Distance',
-    from: 'Search around where?',
+    from: 'Where should we look?',
+    instead: 'Search nearby',
     locating: 'Finding your location…',
     useDevice: 'Use my location',
     useHome: 'Use my home',
@@ -24,7 +25,7 @@ export default {
   },
   filters: {
     title: 'Filters',
-    pay: 'Lowest monthly pay',
+    pay: 'Minimum monthly pay',
     payHint: 'Daily and hourly pay count as a full month of work.',
     usualPay: 'Common amounts',
     payFrom: '%{pay} or more',

@@ -49,7 +49,7 @@ export default {
     title: '这个对话只能查看',
     account_deleted: '对方已注销账号。',
     job_closed: '职位已关闭。',
-    company_suspended: '这家公司已被暂停招聘。',
+    company_suspended: '这家企业已被暂停招聘。',
     job_removed: '职位已下架。',
     blocked: '对方屏蔽了这个对话。',
     ownBlock: '你屏蔽了这个对话。',
@@ -58,7 +58,7 @@ export default {
     emptyList: '打开一个职位，就能直接和 HR 聊。',
     firstStep: '去找工作',
     emptyThread:
-      '有问题直接问，也可以点下面的常用语。发消息后，公司会看到你的姓名，但看不到手机号。',
+      '有问题直接问，也可以点下面的常用语。发消息后，企业会看到你的姓名，但看不到手机号。',
     quick: {
       stillHiring: '请问还在招人吗？',
       housing: '请问包住吗？',

@@ -30,6 +30,8 @@ export default {
     zoomIn: '放大',
     zoomOut: '缩小',
     jobs: '%{number}个职位',
+    townsCredit: '地名 © GeoNames，CC BY 4.0',
+    metroCredit: '可能含 © OpenStreetMap 数据',
     missing: '地图加载失败',
   },
   pin: {

@@ -11,6 +11,7 @@ export default {
   nearby: {
     radius: '距离',
     from: '想找哪里附近的工作？',
+    instead: '找附近的工作',
     locating: '正在获取你的位置…',
     useDevice: '使用当前位置',
     useHome: '使用我的住处',

@@ -15,7 +15,7 @@ export default function SeekerTabs() {
       tabs={[
         { name: 'home', title: t('common.tabs.home'), icon: House },
         { name: 'search', title: t('common.tabs.search'), icon: Search },
-        { name: 'applications', title: t('common.tabs.applications'), icon: Send },
+        { name: 'sent', title: t('common.tabs.applications'), icon: Send },
         { name: 'messages', title: t('common.tabs.messages'), icon: MessageCircle, unread },
         { name: 'me', title: t('common.tabs.me'), icon: UserRound },
       ]}

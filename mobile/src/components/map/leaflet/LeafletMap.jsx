@@ -103,6 +103,7 @@ export default function LeafletMap({
   return (
     <div className="place-map" style={COLOR_VARIABLES}>
       <div ref={element} role="application" aria-label={label} />
+      <div className="place-map-credits">{words.credits.join('\n')}</div>
       {!still && (
         <div className="place-map-zoom">
           <button type="button" aria-label={words.zoomIn} onClick={() => map.zoomIn()}>

@@ -98,6 +98,20 @@
 .place-map-pin[aria-pressed='true'] span {
   background: var(--pay);
 }
+.place-map-credits {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  max-width: calc(100% - 110px);
+  padding: 2px 10px 3px 6px;
+  border-top-left-radius: 6px;
+  background: var(--land);
+  font: 9px/11px sans-serif;
+  color: var(--muted);
+  text-align: right;
+  white-space: pre-line;
+  pointer-events: none;
+}
 .place-map-zoom {
   position: absolute;
   top: 12px;
