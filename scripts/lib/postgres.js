@@ -27,8 +27,9 @@ async function freePort() {
 /**
  * Starts a throwaway PostgreSQL on loopback, which goes when this process exits, and returns its
  * `url`, with `stop` (as a crash would) and `start`. Returns undefined if PostgreSQL is not installed.
+ * `flags` go to the server; by default it never waits for the disk.
  */
-export async function startTemporaryPostgres() {
+export async function startTemporaryPostgres(flags = '-F') {
   const initdb = findProgram(['initdb'], debianFolders());
   if (!initdb) return undefined;
 
@@ -57,7 +58,7 @@ export async function startTemporaryPostgres() {
     '--no-locale',
     '-N',
   );
-  const settings = `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c max_connections=300 -F`;
+  const settings = `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c max_connections=300 ${flags}`;
   const start = () => run('pg_ctl', 'start', '-w', '-l', 'log', '-o', settings);
   const stop = () => run('pg_ctl', 'stop', '-m', 'immediate');
   start();

@@ -32,8 +32,10 @@ export const up = (db) =>
       include (tags, monthly_max);
     create index listings_nearest on listings using gist (point)
       include (job_id, tags, monthly_max);
+    -- The condition is always true. It keeps the planner from taking this index for a search
+    -- without a category, which it would answer eight times more slowly than the one above.
     create index listings_nearest_in_category on listings using gist (category, point)
-      include (job_id, tags, monthly_max, city);
+      include (job_id, tags, monthly_max, city) where category is not null;
     create index listings_keys on listings using gin (keys);
 
     -- Each listing's distance to the nearest station of every line that it is near.
