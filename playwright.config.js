@@ -3,7 +3,7 @@ import { findChromium } from './scripts/lib/programs.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.js',
+  testMatch: process.env.E2E_FILES ?? '*.spec.js',
   fullyParallel: true,
   forbidOnly: process.env.CI === 'true',
   reporter: 'list',
