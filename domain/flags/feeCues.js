@@ -24,7 +24,7 @@ const IS = words('is are will be fully all entirely', 4);
 
 export const AFTER = {
   price:
-    opening(`(?:费用?|为|是|共|计|约|需要?|须|只要?|仅|每[人套月位]|一[共套]|大概|收取?|交|缴纳?){0,3}(?:[¥$][1-9]|(?!0)${SUM}(?:元|块|\\s?rmb|\\s?yuan))
+    opening(`(?:费用?|为|是|共|计|约|需要?|须|只要?|仅|每[人套月位天]|一[共套]|大概|收取?|交|缴纳?){0,3}(?:[¥$][1-9]|(?!0)${SUM}(?:元|块|\\s?rmb|\\s?yuan))
     ${words('of is are costs? only just about', 3)}\\s?(?:(?:[¥$]|rmb\\s?|cny\\s?)[1-9]|[1-9]\\d*\\s?(?:yuan|rmb|cny))`),
   barePrice: opening('\\s?[1-9]\\d{1,5}(?![\\d岁人名]) [1-9一二两三五][万千百]'),
   workerPays:
@@ -63,6 +63,7 @@ export const BEFORE = {
     (?:缴纳|交纳|预交|预缴|自备|自带|扣除|扣取)(?![^,]*(?:社保|五险|公积金|养老|医疗))[^,]{0,8} ${FROM_WAGES}[^,]{0,8}
     \\b(?:(?:must|to|you|please|should|applicants|hires|staff)\\spay(?!\\sattention)|we\\s(?:charge|deduct|collect)|requires?\\san?)\\s(?:[^\\s,]+\\s){0,5}`),
   inAdvance: ending('(?:先|预|提前|一次性|入职[前时]?需?|报到时?需?)(?:交|缴|付|支付)[^,]{0,12}'),
+  inTraining: ending('(?:培训|学习|实训)(?:期间?|阶段|时)[^,]{0,8}'),
   bought:
     ending(`${SELF_PAID}(?:购买|办理|买|做|参加|考取?)?(?:统一|公司|的){0,3} (?:需要?|须|先|花钱)(?:购买|买)[^,]{0,4} 付费 收费 有偿
     \\b(?:buy|purchase|(?<!we\\s|will\\s)pay\\sfor)\\s(?:(?:a|an|the|your|their|own|our)\\s){0,2}`),
@@ -82,6 +83,10 @@ export const BEFORE = {
     /(?:[如若][有遇]|凡是?|以[各任][种何](?:理由|名义))[^,]{0,12}(?:收|索要|要求|让)[^,]*$|\b(?:anyone|anybody|someone)\b[^,]*\b(?:ask|charg)/,
   someoneAsks: /(?:收|要求|索|让|要交)[^,]*$/,
 };
+
+/** What honest employers take from wages too. */
+export const USUAL_DEDUCTION =
+  /社保|保险|五险|公积金|税|水电|伙食|餐|住宿|宿舍|迟到|旷工|请假|预支|借支/;
 
 /** Said of people who charge, in the same clause: 收押金的都是骗子. */
 export const WARNING = /^[^,]{0,20}(?:[是属即为]于?[^,]{0,2}骗|请?举报|请谨慎|请报警)/;

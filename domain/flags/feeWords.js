@@ -14,13 +14,14 @@ export const ENGLISH_PURPOSES =
 /** Words that name a charge on a worker wherever they stand. */
 export const ALWAYS_A_FEE =
   anyOf(`${PURPOSES}(?:的?费用|服务费|费|fei) [押压]金(?!额|融) 押jin ya金 yajin 保证金 诚意金
-  风险金 抵押款 担保金 履约金 意向金 培训贷 ${ENGLISH_PURPOSES}(?:fee|charge)s? (?:placement|agency)commission deposits?
+  风险金 抵押款 担保金 履约金 意向金 培训贷 (?:车辆?|电瓶|电池|设备)(?:租金|租赁费) 租车费
+  ${ENGLISH_PURPOSES}(?:fee|charge)s? (?:placement|agency)commission deposits?
   (?:surety|cash|security)bond cautionmoney`);
 
 /** Things that a worker may be made to pay for. They are a fee only where payment is asked. */
 export const GOODS =
   anyOf(`体检 培训 工作服 工服 工装 工衣 制服 厂服 服装 工牌 厂牌 健康证 上岗证 保安证 装备 头盔
-  餐箱 被褥 教材 办卡 办证 课程 uniforms? training medical(?:exam|checkup|check)? healthcheck equipment
+  餐箱 被褥 教材 办卡 办证 课程 公司的?产品 uniforms? training medical(?:exam|checkup|check)? healthcheck equipment
   starterkit`);
 
 /** Any other talk of money, which is a fee only where the worker is asked to pay it. */
@@ -40,6 +41,11 @@ export const PAYING_A_SUM =
   (?:transfer|send)(?:us|me)?(?:the)?money (?:hires|you|staff|applicants)(?:are|willbe)charged
   (?:pay|transfer|send|bring)(?:us|me)?(?:[¥$]\\d{1,7}|(?:rmb|cny)\\d{1,7}|\\d{1,7}(?:yuan|rmb|cny))`);
 
+/** A sum taken from wages, whatever for: 首月工资扣200. */
+export const DOCKING_A_SUM = anyOf(
+  `工资[里中]?扣除?(?:\\d{2,5}|[一二两三五][千百]) \\d{2,5}[元块]?[从在](?:首月|每月|当月)?工资[里中]?扣`,
+);
+
 const beforeFee = (words) => new RegExp(`${anyOf(words)}$`);
 
 /** What comes before 费 in other words, in wages and allowances, and in what customers pay. */
@@ -48,7 +54,7 @@ export const NOT_A_FEE =
   过节 节日 差旅 交通 通讯 课时 劳务 辛苦 配送 快递 跑腿 社保 保 取暖 降温 补贴 补助 手工 提成 奖励 夜班 值班 误工
   出勤 全勤 工时 计件 派件 派 宵夜 夜宵 福利 活动 旅游 团建 生日`);
 
-/** Board and lodging cost money in honest jobs too. They count only if asked for in advance. */
+/** Board and lodging cost money in honest jobs too. They count only if due before any wage. */
 export const LIVING_COST = beforeFee('生活 伙食 宿 宿舍 房 床位');
 
 /** What comes before 金 in pay, insurance and other words. */

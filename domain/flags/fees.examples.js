@@ -15,6 +15,7 @@ export const CHARGES = lines(`
   公司收取200元建档 | 公司提供车辆，押金一万 | 可办理培训贷 | 押金1.5万 | 入职押500
   需交押金，免培训费 | 有押金，免费住宿 | 有押金 不收中介费 | 收押金，公司提供车辆 | 需交押金 培训费全免
   有培训费，不需要经验 | 服装费200元，报销路费 | 押金500，公司包吃住 | 押金300，满月报销
+  电动车租金每月600 | 首月工资扣200作为工装款 | 每月300从工资里扣 | 需购买公司产品一套方可上岗 | 培训期间食宿费每天50元
   A training fee of ¥300 applies | Refundable deposit required | TRAINING-FEE: 200 | d e p o s i t 500
   No experience needed, deposit 500 | No agency fee, but a uniform fee is charged | A non-refundable deposit
   No agency fee, deposit required | Uniform cost is deducted from your first wage | You must buy your own uniform
@@ -82,6 +83,7 @@ export const UNRELATED = lines(`
   公司每年组织免费体检 | 培训3天，每天补贴100元 | 培训期工资150元/天 | 住宿费每月100元
   公司缴纳社保，个人部分从工资扣除 | 转正后5000元 | 转正6000元 | 试用期4000，转正5000元
   负责押运现金 | 不押工资 | 不压工资不押身份证 | 需要交通工具 | 请交简历到前台 | 先交接班再休息
+  社保个人部分每月从工资扣380 | 水电50元从工资里扣 | 不从工资里扣200 | 负责销售公司产品 | 培训期间包食宿
   要求有健康证 | 员工购买商品享受折扣 | 学费资助计划 | 出差费用实报实销 | 需要付出努力才能赚钱
   提供工作服2套 | 体检合格后上岗 | 课时费80元 | 服务费提成30% | 月收入8000元 | 收取快递并登记
   负责会员费的收取 | 通话费用由公司承担 | Competitive pay and bonuses | We pay ¥6000 per month

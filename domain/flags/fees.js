@@ -1,7 +1,16 @@
 import { deniesNext } from './denial.js';
-import { AFTER, BEFORE, CAUTION, LIST_JOINER, REST_OF_LIST, WARNING } from './feeCues.js';
+import {
+  AFTER,
+  BEFORE,
+  CAUTION,
+  LIST_JOINER,
+  REST_OF_LIST,
+  USUAL_DEDUCTION,
+  WARNING,
+} from './feeCues.js';
 import {
   ALWAYS_A_FEE,
+  DOCKING_A_SUM,
   GOODS,
   LIVING_COST,
   MONEY,
@@ -10,7 +19,10 @@ import {
   PAYING_A_SUM,
 } from './feeWords.js';
 
-const MENTION = new RegExp([ALWAYS_A_FEE, PAYING_A_SUM, GOODS, MONEY].join('|'), 'g');
+const MENTION = new RegExp(
+  [ALWAYS_A_FEE, PAYING_A_SUM, DOCKING_A_SUM, GOODS, MONEY].join('|'),
+  'g',
+);
 const [CHARGED, DENIED, UNRELATED] = ['fee', 'fee_denied', null];
 
 /** Whether the cue is there, and whether it is negated: 需要交 against 不需要交. */
@@ -60,6 +72,11 @@ function judgePayment(mention) {
   return isEarned || isPartOfTheWork(mention) ? UNRELATED : CHARGED;
 }
 
+function judgeDocking({ before, after, straddles }) {
+  const isUsual = USUAL_DEDUCTION.test(before.slice(-12) + after.slice(0, 8));
+  return straddles || isUsual || deniesNext(before.replace(/[从在]$/, '')) ? UNRELATED : CHARGED;
+}
+
 /** 工服, "uniform": a charge only where the worker buys it. */
 function judgeGoods(mention) {
   const { before, after } = mention;
@@ -81,7 +98,11 @@ function judgeMoney(mention) {
     if (AFTER.orNoJob.test(after)) return CHARGED;
     return isVague ? UNRELATED : DENIED;
   }
-  if (LIVING_COST.test(before)) return BEFORE.inAdvance.test(before) ? CHARGED : UNRELATED;
+  if (LIVING_COST.test(before)) {
+    const beforeAnyWage =
+      BEFORE.inAdvance.test(before) || (BEFORE.inTraining.test(before) && isPriced(mention));
+    return beforeAnyWage ? CHARGED : UNRELATED;
+  }
   if (AFTER.workerPays.test(after)) return CHARGED;
   if (isCovered(mention) || isReimbursed(mention) || isPartOfTheWork(mention)) return UNRELATED;
   if (!isVague && isPriced(mention) && !BEFORE.earnings.test(before)) return CHARGED;
@@ -93,6 +114,7 @@ function judgeMoney(mention) {
 const JUDGES = [
   [ALWAYS_A_FEE, judgeFee],
   [PAYING_A_SUM, judgePayment],
+  [DOCKING_A_SUM, judgeDocking],
   [GOODS, judgeGoods],
 ].map(([words, judge]) => ({ words: new RegExp(`^${words}$`), judge }));
 
