@@ -2,14 +2,16 @@ import Building from 'lucide-react-native/icons/building';
 import { LinkRow } from '@/components/settings/LinkRow';
 import { Group } from '@/components/ui';
 import { useT } from '@/locales';
+import { useOwnCompany } from '@/store/hiringApi';
 import { useUser } from '@/store/session';
 import { MeScreen } from './MeScreen';
 
 export function EmployerMe() {
   const t = useT();
   const { onboarded } = useUser();
+  const { data: company } = useOwnCompany();
   return (
-    <MeScreen>
+    <MeScreen name={company?.name}>
       <Group>
         <LinkRow
           icon={Building}
