@@ -1,6 +1,9 @@
+import Geolocation from '@react-native-community/geolocation';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { findPosition, PERMISSION_WAIT_MS, POSITION_WAIT_MS } from '@/services/location';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(),
@@ -20,6 +23,7 @@ beforeEach(() => {
   Location.getCurrentPositionAsync
     .mockReset()
     .mockResolvedValue({ coords: { latitude: point.lat, longitude: point.lng } });
+  Geolocation.getCurrentPosition.mockImplementation((_found, failed) => failed({ code: 2 }));
   permissionIs('undetermined');
 });
 afterEach(() => jest.useRealTimers());
@@ -52,6 +56,22 @@ test('a provider that fails is unavailable', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('SERVICE_INVALID'));
   expect(await findPosition(agree)).toEqual({ problem: 'unavailable' });
 });
+
+test.each([
+  ['fail', () => Promise.reject(new Error('SERVICE_INVALID')), 'unavailable'],
+  ['never answer', never, 'slow'],
+])(
+  'when Play services %s, only Android has its own service to ask',
+  async (_name, play, problem) => {
+    Location.getCurrentPositionAsync.mockImplementation(play);
+    Geolocation.getCurrentPosition.mockImplementation((found) =>
+      found({ coords: { latitude: point.lat, longitude: point.lng } }),
+    );
+    const outcome = findPosition(agree);
+    await jest.advanceTimersByTimeAsync(POSITION_WAIT_MS);
+    expect(await outcome).toEqual(Platform.OS === 'android' ? { point } : { problem });
+  },
+);
 
 test.each([
   ['a position', Location.getCurrentPositionAsync, POSITION_WAIT_MS],

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { readSystemPosition } from './systemPosition';
 
 export const POSITION_WAIT_MS = 8000;
 // A browser's prompt can be left unanswered for ever.
@@ -14,6 +15,18 @@ function within(milliseconds, work) {
   return Promise.race([work, deadline]).finally(() => clearTimeout(timer));
 }
 
+// On Android expo-location needs Play services. Without them it fails or never answers, and its
+// settings dialog cannot show.
+const readPosition = () =>
+  Promise.any([
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+      maximumAge: POSITION_FRESH_MS,
+    }),
+    readSystemPosition({ maximumAge: POSITION_FRESH_MS, timeout: POSITION_WAIT_MS }),
+  ]);
+
 /**
  * Gives `{point}` in WGS-84, or `{problem}`: 'refused', 'unavailable' or 'slow'. `explain` runs
  * before the system's own prompt, and resolves to whether the user wants to go on.
@@ -28,15 +41,7 @@ export async function findPosition(explain) {
       if (answer === SLOW) return { problem: 'slow' };
       if (answer.status !== 'granted') return { problem: 'refused' };
     }
-    // Without Play services Android may never answer, and its settings dialog cannot show.
-    const position = await within(
-      POSITION_WAIT_MS,
-      Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.Balanced,
-        mayShowUserSettingsDialog: false,
-        maximumAge: POSITION_FRESH_MS,
-      }),
-    );
+    const position = await within(POSITION_WAIT_MS, readPosition());
     if (position === SLOW) return { problem: 'slow' };
     return { point: { lat: position.coords.latitude, lng: position.coords.longitude } };
   } catch {

@@ -43,6 +43,16 @@ jest.mock('react-native-maps', () => {
   };
 });
 
+jest.mock('@react-native-community/geolocation', () => ({
+  __esModule: true,
+  default: { setRNConfiguration: jest.fn(), getCurrentPosition: jest.fn() },
+}));
+jest.mock('expo-image', () => ({
+  Image({ onLoad }) {
+    require('react').useEffect(() => void onLoad?.(), [onLoad]);
+    return null;
+  },
+}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'file:///app' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
