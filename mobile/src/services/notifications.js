@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 // The package's index also sets up remote push, which throws in Expo Go on Android.
 import { cancelAllScheduledNotificationsAsync } from 'expo-notifications/build/cancelAllScheduledNotificationsAsync';
 import { dismissAllNotificationsAsync } from 'expo-notifications/build/dismissAllNotificationsAsync';
@@ -18,9 +19,15 @@ import { Platform } from 'react-native';
 import { translate } from '@/locales';
 
 const CHANNEL = 'daily-picks';
+const ASKED_KEY = 'cityjobs:notifications-asked';
 
 /** 'granted', 'denied' or 'undetermined'; in a browser, 'unsupported'. */
-export const readNotificationPermission = async () => (await getPermissionsAsync()).status;
+export async function readNotificationPermission() {
+  const { status, canAskAgain } = await getPermissionsAsync();
+  // Android 13 and later say 'denied' also before the question was ever put.
+  const unasked = status === 'denied' && canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY));
+  return unasked ? 'undetermined' : status;
+}
 
 /** After a refusal it asks only with `again`, which is for when the user turns the switch on. */
 export async function askNotificationPermission({ again = false } = {}) {
@@ -33,6 +40,7 @@ export async function askNotificationPermission({ again = false } = {}) {
   }
   const status = await readNotificationPermission();
   if (status === 'granted' || (status === 'denied' && !again)) return status;
+  await AsyncStorage.setItem(ASKED_KEY, 'true');
   return (await requestPermissionsAsync()).status;
 }
 

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 /** The phone's side of expo-notifications, so that the package's own JavaScript runs in tests. */
 export const phone = {
@@ -19,12 +19,22 @@ export const phone = {
   },
 };
 
+// As in the module's Kotlin source, Android 13 reports a question not yet put as a refusal.
+// It allows one more question after a first refusal.
+const reportedPermission = () =>
+  Platform.OS === 'android'
+    ? {
+        status: phone.permission === 'granted' ? 'granted' : 'denied',
+        canAskAgain: phone.permission !== 'denied' || phone.timesAsked === 1,
+      }
+    : { status: phone.permission, canAskAgain: phone.permission !== 'denied' };
+
 export const permissionsModule = {
-  getPermissionsAsync: async () => ({ status: phone.permission }),
+  getPermissionsAsync: async () => reportedPermission(),
   async requestPermissionsAsync() {
     phone.timesAsked += 1;
     phone.permission = phone.answer;
-    return { status: phone.permission };
+    return reportedPermission();
   },
 };
 
