@@ -1,6 +1,7 @@
 const { version } = require('./package.json');
 const english = require('./native-locales/en.json');
 const { colors } = require('./src/styles/colors');
+const { UNUSED_ANDROID_PERMISSIONS, withoutRemotePush } = require('./unused-permissions');
 
 const APP_ID = 'app.cityjobs.mobile';
 const INK = colors.ink;
@@ -21,13 +22,15 @@ module.exports = {
     // Backups would copy the cached résumé and chats to a recipient that the lists do not name.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: INK },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   // Set by the web build only: on a phone, a base would end up in every deep link.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
+    // First, because the first plugin has the last word.
+    withoutRemotePush,
     'expo-router',
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ['expo-localization', { supportedLocales: ['en', 'zh'] }],

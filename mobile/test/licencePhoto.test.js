@@ -46,6 +46,12 @@ test('a refused camera is not opened', async () => {
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('a refusal that comes as the camera opens is not blamed on the photo', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  expect(await chooseLicencePhoto('camera')).toEqual({ problem: 'cameraRefused' });
+});
+
 test('the gallery asks for no permission, and leaving it is no problem', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await chooseLicencePhoto('gallery')).toEqual({});

@@ -32,7 +32,9 @@ export async function chooseLicencePhoto(source) {
     if (canceled) return {};
     await assertWholePhoto(assets[0]);
     return { file: await toSmallJpeg(assets[0]) };
-  } catch {
-    return { problem: 'unreadable' };
+  } catch (error) {
+    // Before Android 10 the camera also asks for storage, as it opens.
+    const refused = error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    return { problem: refused ? 'cameraRefused' : 'unreadable' };
   }
 }
