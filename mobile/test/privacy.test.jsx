@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { BackHandler } from 'react-native';
 import { renderApp } from './support/app';
 import { serverForFile } from './support/server';
 
@@ -21,7 +22,8 @@ test('the export is written to a file and handed to the share sheet', async () =
   );
 });
 
-test("Android's back button leaves the declined page, but not the lists", async () => {
+test("Android's back button leaves the declined page, then the app, but never the lists", async () => {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
   await renderApp(null, '/');
   await screen.findByText('Phone number and role');
   const pressBack = () =>
@@ -30,7 +32,9 @@ test("Android's back button leaves the declined page, but not the lists", async 
   fireEvent.press(screen.getByText('Decline'));
   expect(screen.getByText('You have not agreed')).toBeTruthy();
   pressBack();
+  expect(exitApp).not.toHaveBeenCalled();
   pressBack();
+  expect(exitApp).toHaveBeenCalledTimes(1);
   fireEvent.press(screen.getByText('Agree and continue'));
   expect(await screen.findByText('Continue with phone number')).toBeTruthy();
 });

@@ -5,7 +5,16 @@ import { COMPANY_FIELDS, companyStatusAfter } from '@domain/companyStatus.js';
 import { changedFields, pickFields } from '@domain/records.js';
 import { companyInput } from '@domain/schemas/companies.js';
 import { RestoredNotice, useDraftForm } from '@/components/form';
-import { Button, Notice, QueryView, Screen, StepDots, toast, useConfirm } from '@/components/ui';
+import {
+  Button,
+  Notice,
+  QueryView,
+  Screen,
+  StepDots,
+  toast,
+  useBackButton,
+  useConfirm,
+} from '@/components/ui';
 import { useT } from '@/locales';
 import { useIsOnline } from '@/store/connectivity';
 import { COMPANY_DRAFT } from '@/store/drafts';
@@ -71,6 +80,8 @@ function CompanyForm({ company }) {
   }, showStepOf);
 
   const canGoBack = stepped && step > 0;
+  const stepBack = canGoBack ? () => setStep(step - 1) : undefined;
+  useBackButton(stepBack);
   const mainAction =
     stepped && step < COMPANY_STEPS.length - 1
       ? { label: t('hiring.next'), disabled: upload.busy, onPress: next }
@@ -87,7 +98,7 @@ function CompanyForm({ company }) {
       className="gap-5 p-4"
       title={t(stepped ? 'hiring.company.setUp' : 'hiring.company.edit')}
       backTo="/hr/jobs"
-      onBack={canGoBack ? () => setStep(step - 1) : undefined}
+      onBack={stepBack}
       toolbar={
         stepped && (
           <StepDots
@@ -99,11 +110,7 @@ function CompanyForm({ company }) {
       footer={
         <View className="flex-row gap-3">
           {canGoBack && (
-            <Button
-              variant="outline"
-              label={t('hiring.previous')}
-              onPress={() => setStep(step - 1)}
-            />
+            <Button variant="outline" label={t('hiring.previous')} onPress={stepBack} />
           )}
           <Button className="flex-1" {...mainAction} />
         </View>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Modal, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
 import { OverlayProvider } from '@/components/ui';
 import { useT } from '@/locales';
 import { removeSharedFiles } from '@/services/shareFile';
@@ -11,13 +11,16 @@ import { RecordAcceptance } from './RecordAcceptance';
 import { useConsent } from './useConsent';
 
 const covered = Platform.select({ web: { visibility: 'hidden' } });
-const PAGE_BEFORE = { lists: 'lists', declined: 'lists', delete: 'declined' };
+const PAGE_BEFORE = { declined: 'lists', delete: 'declined' };
 
 /** A modal, so that it also covers an open sheet. It therefore needs its own dialogs and toasts. */
-function ConsentOverlay({ step, version, listsQuery, lastAccepted }) {
+function ConsentOverlay({ userId, step, version, listsQuery, lastAccepted }) {
   const t = useT();
-  const [page, setPage] = useState('lists');
-  const back = () => setPage(PAGE_BEFORE[page]);
+  // Signing out starts again in the same Modal: iOS cannot show a new one while the old one closes.
+  const [turned, setTurned] = useState({ userId, page: 'lists' });
+  const page = turned.userId === userId ? turned.page : 'lists';
+  const setPage = (next) => setTurned({ userId, page: next });
+  const back = () => (page === 'lists' ? BackHandler.exitApp() : setPage(PAGE_BEFORE[page]));
   useEffect(() => Keyboard.dismiss(), []);
 
   const pages = {
@@ -66,7 +69,7 @@ export function ConsentGate({ children }) {
       <View className="flex-1" aria-hidden={asking} style={asking ? covered : undefined}>
         {children}
       </View>
-      {asking && <ConsentOverlay key={userId} {...consent} />}
+      {asking && <ConsentOverlay userId={userId} {...consent} />}
     </>
   );
 }

@@ -37,6 +37,8 @@ export function RoleTabs({ tabs }) {
         tabBarItemStyle: { paddingTop: 2 },
         tabBarActiveTintColor: colors.white,
         tabBarInactiveTintColor: colors['on-ink'],
+        // The bar's height is fixed, so larger labels would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           fontFamily: 'System',

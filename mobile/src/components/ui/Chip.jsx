@@ -4,6 +4,9 @@ import { Pressable, ScrollView, Text, View } from 'react-native';
 import { useT } from '@/locales';
 import { colors } from '@/styles/colors';
 
+// In a browser an icon would give way to a long label.
+const KEEP_SIZE = { flexShrink: 0 };
+
 export function Chip({
   label,
   selected,
@@ -31,12 +34,12 @@ export function Chip({
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full px-3.5 py-1 ${dark ? 'bg-ink' : 'bg-fill'} ${disabled ? 'opacity-40' : ''}`}
       >
-        {Icon && <Icon size={15} color={color} />}
+        {Icon && <Icon size={15} color={color} style={KEEP_SIZE} />}
         <Text numberOfLines={1} className="shrink text-sm font-medium" style={{ color }}>
           {label}
         </Text>
-        {dropdown && <ChevronDown size={15} color={color} />}
-        {onRemove && <X size={15} color={color} />}
+        {dropdown && <ChevronDown size={15} color={color} style={KEEP_SIZE} />}
+        {onRemove && <X size={15} color={color} style={KEEP_SIZE} />}
       </View>
     </Pressable>
   );

@@ -7,6 +7,7 @@ import {
   ScrollView,
   StyleSheet,
   Text,
+  TextInput,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -41,10 +42,20 @@ const Handle = () => (
 );
 const Backing = () => <View className="absolute inset-0 rounded-t-3xl bg-white" />;
 
-function ScrollingContent({ className, children }) {
+function ScrollingContent({ keyboardOpen, className, children }) {
   const { scrollRef, contentRef, reveal } = useRevealer();
+  // The keyboard shrinks this view, and iOS would leave the input below its new edge.
+  function keepInputInView() {
+    const input = keyboardOpen && TextInput.State.currentlyFocusedInput();
+    if (input) reveal(input);
+  }
   return (
-    <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onLayout={keepInputInView}
+    >
       <View ref={contentRef} collapsable={false} className={className}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
@@ -90,7 +101,9 @@ function Panel({
       </View>
       {header}
       {scroll ? (
-        <ScrollingContent className={className}>{children}</ScrollingContent>
+        <ScrollingContent keyboardOpen={keyboardHeight > 0} className={className}>
+          {children}
+        </ScrollingContent>
       ) : (
         <View className={`${tall ? 'flex-1' : 'shrink'} ${className}`}>{children}</View>
       )}

@@ -1,7 +1,8 @@
 import { createContext, use, useCallback, useState } from 'react';
-import { Modal, ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { useT } from '@/locales';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { useCloseKey } from './useCloseKey';
 
 const ConfirmContext = createContext(null);
@@ -11,13 +12,7 @@ function ConfirmCard({ title, text, confirmLabel, cancelLabel, danger = true, on
   const cancel = () => onAnswer(false);
   useCloseKey(cancel);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <DialogLayer label={title} onClose={cancel}>
       <View className="flex-1 items-center justify-center bg-black/50 p-6">
         <View
           role="alertdialog"
@@ -46,7 +41,7 @@ function ConfirmCard({ title, text, confirmLabel, cancelLabel, danger = true, on
           </View>
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -16,6 +16,7 @@ export { Sheet } from './Sheet';
 export { EmptyState, ErrorState, LoadingState, QueryView } from './states';
 export { StepDots } from './StepDots';
 export { toast } from './toast';
+export { useBackButton } from './useBackButton';
 export { useErrorText } from './useErrorText';
 export { useFormat } from './useFormat';
 export { WaitingPanel } from './WaitingPanel';

@@ -2,7 +2,11 @@
 .place-map,
 .place-map > .leaflet-container {
   position: absolute;
-  inset: 0;
+  /* Not `inset`, which the web view of an old Android phone lacks. */
+  top: 0;
+  left: 0;
+  width: 100%;
+  height: 100%;
   z-index: 0;
 }
 .place-map > .leaflet-container {

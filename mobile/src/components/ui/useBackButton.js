@@ -1,0 +1,2 @@
+/** Only Android has a back button that an app can answer. */
+export function useBackButton() {}
