@@ -18,6 +18,23 @@ const forbid = (files, layers, ignores = []) => ({
 });
 const app = (...folders) => ['**/server/**', ...folders.map((folder) => `@/${folder}/**`)];
 
+// Node and browsers have these; Hermes, which runs the app on phones, does not.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'isWellFormed' },
+  { property: 'toWellFormed' },
+  ...['union', 'intersection', 'difference', 'isSubsetOf'].map((property) => ({
+    property,
+    allowObjects: ['z'],
+  })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'AbortSignal' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((use) => ({ ...use, message: 'Phones lack it; see docs/phones.md.' }));
+
 export default defineConfig([
   globalIgnores(['web', '**/dist', '**/.expo', 'data', 'data-demo', 'test-results']),
   js.configs.recommended,
@@ -41,6 +58,11 @@ export default defineConfig([
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
+  },
+  {
+    files: ['mobile/src/**', 'domain/**'],
+    ignores: ['**/*.test.js', '**/*.web.{js,jsx}'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   forbid(['domain/**'], ['**/server/**', '**/mobile/**', 'node:*'], ['**/*.test.js']),
   forbid(['server/**', 'bin/**'], ['**/mobile/**'], ['**/*.test.js']),

@@ -2,6 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActivityIndicator } from 'react-native';
 import { translate } from '@/locales';
 import { currentPath, renderApp, routeFiles } from './support/app';
+import { bareText } from './support/bareText';
+import { ignoredClasses, loadNativeStyles } from './support/nativeStyles';
 import { serverForFile } from './support/server';
 
 const server = serverForFile();
@@ -17,6 +19,8 @@ const routes = routeFiles()
 
 let people;
 let parameters;
+
+beforeAll(loadNativeStyles);
 
 beforeAll(async () => {
   const [seeker, employer, reviewer] = [
@@ -60,6 +64,8 @@ async function expectLoaded(path) {
   expect(screen.queryByText(translate('kit.loadFailed'))).toBeNull();
   expect(screen.queryByText(translate('common.crash.title'))).toBeNull();
   expect(screen.queryByText(/\[missing "/)).toBeNull();
+  expect(bareText()).toEqual([]);
+  expect(ignoredClasses()).toEqual([]);
 }
 
 test.each(routes)('%s renders for its role', async (route) => {

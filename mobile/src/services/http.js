@@ -1,5 +1,5 @@
 import { describeError } from '@domain/errors/index.js';
-import axios from 'axios';
+import axios, { isCancel } from 'axios';
 import { getLanguage } from '@/locales';
 import { apiAddress } from './apiAddress';
 import { getCredentials, saveCredentials } from './credentials';
@@ -54,7 +54,7 @@ async function send({ headers, data: body, ...config }, token) {
     announce({});
     return data;
   } catch (failure) {
-    if (axios.isCancel(failure)) throw { ...localError(0, 'unreachable'), reason: 'cancelled' };
+    if (isCancel(failure)) throw { ...localError(0, 'unreachable'), reason: 'cancelled' };
     const error = toApiError(failure);
     announce({ error });
     throw error;
