@@ -31,7 +31,7 @@ export async function listTalent(db, employerId, { city, category, ...paging }) 
   await loadVerifiedCompany(db, employerId);
   let talent = selectTalent(db, ['city', 'categories', 'payMin']);
   if (city) talent = talent.where('city', '=', (await requireCity(db, city)).name);
-  if (category) talent = talent.where(sql`${category} = any(categories)`);
+  if (category) talent = talent.where(sql`categories @> array[${category}::text]`);
   const cards = db.selectFrom(talent.as('talent')).selectAll();
   return pageByTime(cards, { by: 'refreshedAt', tie: 'userId' }, paging);
 }

@@ -76,6 +76,8 @@ export const up = (db) =>
     );
     create index on jobs (company_id, created_at, id);
     create index jobs_waiting on jobs (submitted_at, id) where status = 'pending';
+    create index jobs_waiting_flagged on jobs (submitted_at, id)
+      where status = 'pending' and flags <> '[]';
 
     create table reports (
       id text collate "C" primary key,

@@ -28,6 +28,8 @@ export const up = (db) =>
     create index talent_by_city
       on seeker_profiles (city, coalesce(refreshed_at, created_at), user_id)
       where visible_to_employers;
+    create index talent_by_category on seeker_profiles using gin (categories)
+      where visible_to_employers;
     create index on seeker_profiles (station_id) where station_id is not null;
 
     create table applications (
