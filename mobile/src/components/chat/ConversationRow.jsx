@@ -2,9 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { router } from 'expo-router';
 import { Pressable, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CompanyAvatar } from '@/components/jobs';
 import { Avatar, Badge, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
 import { selectChatDraft, selectOutboxEntries } from '@/store/outbox';
+import { useUser } from '@/store/session';
 import { colors } from '@/styles/colors';
 import { useConversationText } from './useConversationText';
 
@@ -25,7 +27,8 @@ function usePreview({ id, lastMessage }) {
 export function ConversationRow({ conversation }) {
   const t = useT();
   const format = useFormat();
-  const { nameOf, titleOf } = useConversationText();
+  const { titleOf } = useConversationText();
+  const isSeeker = useUser().role === 'seeker';
   const { mark, alarming, text } = usePreview(conversation);
   const { id, job, lastMessageAt, unreadCount, readOnly } = conversation;
   return (
@@ -35,7 +38,11 @@ export function ConversationRow({ conversation }) {
       className="flex-row gap-3 px-4 py-3 active:bg-ground"
       onPress={() => router.push(`/chat/${id}`)}
     >
-      <Avatar name={nameOf(conversation)} size={48} />
+      {isSeeker ? (
+        <CompanyAvatar company={conversation.company} size={48} />
+      ) : (
+        <Avatar name={conversation.seekerName} size={48} />
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text numberOfLines={1} className="flex-1 text-base font-bold text-ink">

@@ -7,7 +7,6 @@ export function useConversationText() {
   const isSeeker = useUser().role === 'seeker';
   return {
     /** An employer has no name until the seeker has disclosed it, and none once it is withdrawn. */
-    nameOf: ({ company, seekerName }) => (isSeeker ? company.name : seekerName),
     titleOf({ company, seekerName, readOnlyReason }) {
       if (isSeeker) return company.name;
       if (readOnlyReason === 'account_deleted') return t('chat.deletedAccount');

@@ -22,6 +22,7 @@ import {
 import { useT } from '@/locales';
 import { useIsOnline } from '@/store/connectivity';
 import { useSetJobSavedMutation } from '@/store/jobsApi';
+import { ApplicationNotice } from './ApplicationNotice';
 import { CompanySummary } from './CompanySummary';
 import { Workplace } from './Workplace';
 
@@ -108,16 +109,7 @@ export function JobDetail({ job }) {
           }}
         />
       )}
-      {job.applied && (
-        <Notice
-          tone="success"
-          text={t('jobs.detail.applied')}
-          action={{
-            label: t('jobs.detail.application'),
-            onPress: () => router.push(`/sent-resume/${job.applicationId}`),
-          }}
-        />
-      )}
+      {job.applied && <ApplicationNotice applicationId={job.applicationId} />}
       <JobTerms job={job} note={times.filter(Boolean).join(' · ')} />
       <Card className="gap-1 pb-1">
         <CompanySummary company={job.company} />

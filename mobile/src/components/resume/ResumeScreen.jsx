@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { LIMITS } from '@domain/limits.js';
 import { GENDERS, missingResumeFields, RESUME_LIMITS } from '@domain/resume.js';
@@ -50,15 +51,17 @@ function PersonFields({ form }) {
 }
 
 /** Pinned above the form, which scrolls straight to the first missing field. */
-function MissingNotice({ missing }) {
+function MissingNotice({ form }) {
   const t = useT();
+  const missing = missingResumeFields(useWatch({ control: form.control }));
+  const state = missing.length > 0 ? 'incomplete' : 'complete';
   const fields = missing.map((field) => t(`applications.sharing.fields.${field}`));
   return (
     <Notice
-      tone="warning"
+      tone={missing.length > 0 ? 'warning' : 'success'}
       className="m-2"
-      title={t('resume.incomplete.title')}
-      text={t('resume.incomplete.text', { fields: fields.join(t('kit.listSeparator')) })}
+      title={t(`resume.${state}.title`)}
+      text={t(`resume.${state}.text`, { fields: fields.join(t('kit.listSeparator')) })}
     />
   );
 }
@@ -103,7 +106,7 @@ function ResumeEditor({ resume, screen }) {
       {...screen}
       className="gap-5 p-4"
       footer={footer}
-      toolbar={missing.length > 0 && <MissingNotice missing={missing} />}
+      toolbar={missing.length > 0 && <MissingNotice form={form} />}
     >
       {!toSend && <RefreshCard />}
       <Section title={t('resume.person')}>

@@ -72,7 +72,9 @@ export function SearchToolbar({ search: { criteria, change }, places }) {
         )}
         <Chip
           icon={SlidersHorizontal}
-          label={t('search.filters.title')}
+          label={t(filters.length > 0 ? 'search.filters.inUse' : 'search.filters.title', {
+            number: filters.length,
+          })}
           onPress={() => places.open('filters')}
         />
         {filters.map(({ label, removal }) => (

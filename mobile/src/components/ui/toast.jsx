@@ -34,7 +34,9 @@ function ToastCard({ tone, text1, isVisible, onPress, hide }) {
         className="min-h-11 flex-row items-center gap-2 rounded-3xl bg-white px-4 py-2.5"
         style={{ boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)' }}
       >
-        <Icon size={20} color={color} />
+        <View>
+          <Icon size={20} color={color} />
+        </View>
         <Text className="shrink text-sm font-medium text-ink">{text1}</Text>
       </View>
     </Pressable>

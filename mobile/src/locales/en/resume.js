@@ -67,6 +67,10 @@ export default {
     title: 'Not ready to send yet',
     text: 'Still missing: %{fields}.',
   },
+  complete: {
+    title: 'That is all it needs',
+    text: 'Save, and you can send it.',
+  },
   preview: {
     label: 'Preview',
     afterSaving: 'Save and preview',

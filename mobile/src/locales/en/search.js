@@ -25,6 +25,7 @@ export default {
   },
   filters: {
     title: 'Filters',
+    inUse: 'Filters · %{number}',
     pay: 'Minimum monthly pay',
     payHint: 'Daily and hourly pay count as a full month of work.',
     usualPay: 'Common amounts',

@@ -23,7 +23,7 @@ export default {
   me: {
     resume: 'My résumé',
     resumeHint: 'Edit it, or refresh it to be seen first',
-    wishes: 'The work I want',
+    wishes: 'Job preferences',
     wishesHint: 'Categories, city and pay for daily picks',
     saved: 'Saved jobs',
     company: 'My company',

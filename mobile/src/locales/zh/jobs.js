@@ -6,7 +6,7 @@ export default {
     registerText: '选好工种和城市，每天为你推荐合适的职位。',
     registerAction: '快速登记',
     promise: '企业直招，没有中介',
-    promiseText: '每家企业、每个职位都经过人工审核。',
+    promiseText: '企业和职位都经过人工审核。',
     count: { other: '为你推荐 %{count} 个职位' },
     empty: '今天没有新的推荐，试试多选几个工种或降低薪资要求。',
     edit: '修改求职意向',

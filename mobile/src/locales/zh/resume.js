@@ -65,6 +65,10 @@ export default {
     title: '还差一点就能投递',
     text: '还需填写：%{fields}。',
   },
+  complete: {
+    title: '必填项已填好',
+    text: '保存后就能投递。',
+  },
   preview: {
     label: '预览',
     afterSaving: '保存并预览',

@@ -25,6 +25,7 @@ export default {
   },
   filters: {
     title: '筛选',
+    inUse: '筛选 · %{number}',
     pay: '最低月薪',
     payHint: '日薪和时薪按整月出勤折算。',
     usualPay: '常用金额',

@@ -22,9 +22,9 @@ export default {
   roles: { seeker: '求职者', employer: '招聘方', reviewer: '审核员' },
   me: {
     resume: '我的简历',
-    resumeHint: '修改或刷新简历，让企业先看到你',
+    resumeHint: '常刷新，企业先看到你',
     wishes: '求职意向',
-    wishesHint: '每日推荐所用的工种、城市和薪资',
+    wishesHint: '工种、城市和期望薪资',
     saved: '收藏的职位',
     company: '我的企业',
     addCompany: '添加企业',
