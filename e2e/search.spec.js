@@ -123,6 +123,69 @@ test('with no city yet, Landmark asks for one first', async ({ server, person })
   await expectRows(page, ['江边保安']);
 });
 
+test('a city with no metro or landmarks says so, and leads to Nearby', async ({
+  server,
+  person,
+}) => {
+  await postAround(server, PEOPLES_SQUARE, { 广场店员: 0.1 });
+  const page = await person(await server.seeker({ city: '拉萨' }), '/search', AT_THE_SQUARE);
+  await expect(button(page, 'Search all cities')).toBeVisible();
+  await tab(page, 'Landmark').click();
+  await expect(sheet(page)).toContainText('No landmarks are listed for this city');
+  await page.keyboard.press('Escape');
+  await expect(sheet(page)).toHaveCount(0);
+
+  await tab(page, 'Metro').click();
+  await expect(sheet(page)).toContainText('No metro stations are listed for this city');
+  await checkScreen(page, 'search-no-metro');
+  await button(page, 'Search nearby').click();
+  await expectRows(page, ['广场店员']);
+});
+
+test('a search made offline says so, and finishes when the line is back', async ({
+  server,
+  person,
+}) => {
+  await postAround(server, PEOPLES_SQUARE, { 保安员: 1, 叉车工: 2 });
+  const page = await person('seeker', '/search');
+  await expect(rows(page)).toHaveCount(2);
+  page.network.cut();
+  await page.getByRole('searchbox').fill('保安');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await checkScreen(page, 'search-offline');
+  page.network.restore();
+  await expectRows(page, ['保安员']);
+});
+
+test('scrolling reaches every result, a page at a time', async ({ server, person }) => {
+  const titles = Array.from({ length: 45 }, (_, at) => `分拣员${at + 10}号`);
+  await postAround(
+    server,
+    PEOPLES_SQUARE,
+    Object.fromEntries(titles.map((title, at) => [title, at / 20])),
+  );
+  const page = await person('seeker', '/search', AT_THE_SQUARE);
+  await expect(rows(page).first()).toBeVisible();
+  await tab(page, 'Nearby').click();
+  await expect(shown(page, titles[0])).toBeInViewport();
+  const searches = () => page.network.calls.filter((call) => call === 'GET /jobs/search').length;
+  const last = shown(page, titles.at(-1));
+
+  await page.mouse.move(150, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+  // One page of the city's newest jobs, then three of those nearby.
+  expect(searches()).toBe(4);
+
+  await last.click();
+  await expect(shown(page, 'Where you would work')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
+  expect(searches()).toBe(4);
+});
+
 test('a late answer never replaces a newer one', async ({ server, person }) => {
   await postAround(server, PEOPLES_SQUARE, { 保安员: 1, 叉车工: 2 });
   const page = await person('seeker', '/search');
