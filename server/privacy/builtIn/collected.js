@@ -94,7 +94,7 @@ const seeker = [
     required: false,
     item: {
       zh: '求职意向：工种、城市、薪资和福利',
-      en: 'Job wishes: categories, city, pay and benefits',
+      en: 'Job preferences: categories, city, pay and benefits',
     },
     purpose: {
       zh: '每天为你推荐职位；投递需要工种和城市',

@@ -6,7 +6,7 @@ export const shared = [
     recipient: { zh: '你投递的企业', en: 'Employers that you apply to' },
     data: {
       zh: '简历和求职意向，不含手机号、住址和地铁站',
-      en: 'Your résumé and job wishes, without your number, home or station',
+      en: 'Your résumé and job preferences, without your number, home or station',
     },
     purpose: { zh: '评估你的投递', en: 'To consider your application' },
     how: IN_THE_APP,
