@@ -29,6 +29,6 @@ export default {
     queue: 'Queue',
     reports: 'Reports',
     companies: 'Companies',
-    withUnread: '%{title}, %{unread} unread',
+    withUnread: '%{title}, %{unread} waiting',
   },
 };
