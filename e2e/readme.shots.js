@@ -16,7 +16,6 @@ const first = (page, testId) => page.getByTestId(testId).filter({ visible: true 
 
 async function shoot(page, ready) {
   await expect(ready).toBeVisible();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.waitForLoadState('networkidle');
   await page.mouse.move(0, 0);
   return page.screenshot();
@@ -40,6 +39,7 @@ test('the seeker, in Chinese', async ({ server, person }) => {
   await tab(page, '地铁').click();
   await button(page.getByRole('dialog'), /人民广场/).click();
   await expect(first(page, 'job-row')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await button(page, '地图').click();
   shots.push(await shoot(page, first(page, 'place-map').getByRole('button').first()));
 
