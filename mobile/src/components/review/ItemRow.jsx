@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { router } from 'expo-router';
 import { Text, View } from 'react-native';
-import { Avatar, Card } from '@/components/ui';
+import { CompanyAvatar } from '@/components/jobs';
+import { Card } from '@/components/ui';
 import { colors } from '@/styles/colors';
 
 /** A row of any of the reviewer's lists. Its children are pills. */
@@ -13,7 +14,7 @@ export function ItemRow({ path, company, title, detail, note, children }) {
       onPress={() => router.push(path)}
     >
       <View className="self-start">
-        <Avatar name={company} />
+        <CompanyAvatar company={{ name: company }} />
       </View>
       <View className="flex-1 gap-0.5">
         <Text numberOfLines={2} className="text-lg font-bold text-ink">
