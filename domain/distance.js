@@ -12,6 +12,12 @@ export function distanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The places, each with its `distanceKm` from `origin`, nearest first. */
+export const byDistanceFrom = (origin, places) =>
+  places
+    .map((place) => ({ ...place, distanceKm: distanceKm(origin, place) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+
 /** A point as kilometres from the Earth's centre: straight-line order equals great-circle order. */
 export function toCartesian({ lat, lng }) {
   const ring = EARTH_RADIUS_KM * Math.cos(toRadians(lat));

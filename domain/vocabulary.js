@@ -1,5 +1,3 @@
-export const LANGUAGES = ['zh', 'en'];
-
 export const CATEGORY_NAMES = {
   sales: { zh: '销售', en: 'Sales' },
   warehouse: { zh: '仓储', en: 'Warehouse' },

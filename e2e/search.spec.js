@@ -1,11 +1,9 @@
 import { PEOPLES_SQUARE } from '../server/testing/fixtures.js';
 import { pointAt } from '../server/testing/points.js';
+import { standingAt } from './support/hiringSteps.js';
 import { button, checkScreen, expect, expectPath, shown, tab, test } from './support/index.js';
 
-const AT_THE_SQUARE = {
-  geolocation: { latitude: PEOPLES_SQUARE.lat, longitude: PEOPLES_SQUARE.lng },
-  permissions: ['geolocation'],
-};
+const AT_THE_SQUARE = standingAt(PEOPLES_SQUARE);
 
 const rows = (page) => page.getByTestId('job-row').filter({ visible: true });
 const sheet = (page) => page.getByRole('dialog');

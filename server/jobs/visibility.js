@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { distanceKm } from '../../domain/distance.js';
+import { byDistanceFrom } from '../../domain/distance.js';
 import { FINDABLE_WHILE, seekerJobState } from '../../domain/jobStatus.js';
 import { ApiError, notFound } from '../http/errors.js';
 
@@ -78,9 +78,7 @@ export const selectSeekerJobs = (db, seekerId) =>
 
 export function toSeekerJob(row) {
   const job = toApprovedJob(row);
-  const nearStations = row.stations
-    .map((station) => ({ ...station, distanceKm: distanceKm(job, station) }))
-    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const nearStations = byDistanceFrom(job, row.stations);
   return {
     ...job,
     nearStations,

@@ -1,4 +1,4 @@
-import { arcToChordKm, distanceKm, toCartesian } from '../../domain/distance.js';
+import { arcToChordKm, byDistanceFrom, toCartesian } from '../../domain/distance.js';
 import { jobFeatures } from '../../domain/matching/similarity.js';
 import { monthlyPay } from '../../domain/pay.js';
 import { pickFields } from '../../domain/records.js';
@@ -32,13 +32,10 @@ export function toStationJson(job) {
   return JSON.stringify(nearest ? pickFields(nearest, ['name', 'nameEn', 'distanceKm']) : null);
 }
 
-export function withStations(job, stations) {
-  const measured = stations.map((station) => ({
-    ...station,
-    distanceKm: distanceKm(job, station),
-  }));
-  return { ...job, stations: measured.sort((a, b) => a.distanceKm - b.distanceKm) };
-}
+export const withStations = (job, stations) => ({
+  ...job,
+  stations: byDistanceFrom(job, stations),
+});
 
 export function toListingRow(job) {
   const { company, description, requirements } = job;
