@@ -1,6 +1,14 @@
 import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
+import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   Keyboard,
   Pressable,
@@ -112,8 +120,21 @@ function Panel({
   );
 }
 
+/** The library shows the last content while it slides away, when nothing may reach that any more. */
+function UntilClosed({ ref, children }) {
+  const [closed, setClosed] = useState(false);
+  useImperativeHandle(ref, () => ({ close: () => setClosed(true) }), []);
+  return (
+    <View aria-hidden={closed} inert={closed} style={{ pointerEvents: closed ? 'none' : 'auto' }}>
+      {children}
+    </View>
+  );
+}
+
 function OpenSheet({ onClose, dirty, ...content }) {
   const modal = useRef(null);
+  const shown = useRef(null);
+  useLayoutEffect(() => () => shown.current?.close(), []);
   const confirmDiscard = useConfirmDiscard();
   async function requestClose() {
     if (!dirty || (await confirmDiscard())) onClose();
@@ -133,6 +154,12 @@ function OpenSheet({ onClose, dirty, ...content }) {
     Keyboard.dismiss();
     modal.current.present();
   }, []);
+  // A toast or a notification can open another screen underneath.
+  const path = usePathname();
+  const [openedAt] = useState(path);
+  useEffect(() => {
+    if (path !== openedAt) latest.current.requestClose();
+  }, [path, openedAt]);
   const renderScrim = useCallback(
     ({ animatedIndex }) => (
       <Scrim animatedIndex={animatedIndex} onPress={() => latest.current?.requestClose()} />
@@ -158,7 +185,9 @@ function OpenSheet({ onClose, dirty, ...content }) {
       onDismiss={() => latest.current?.onClose()}
     >
       <BottomSheetView>
-        <Panel {...content} onClose={requestClose} />
+        <UntilClosed ref={shown}>
+          <Panel {...content} onClose={requestClose} />
+        </UntilClosed>
       </BottomSheetView>
     </BottomSheetModal>
   );

@@ -1,0 +1,46 @@
+import { ongoingChat } from '../server/testing/chat.js';
+import { button, expect, expectPath, test } from './support/index.js';
+
+const sheet = (page) => page.getByRole('dialog');
+
+async function openJobMenu(person, employer) {
+  const page = await person(employer, '/hr/jobs');
+  await button(page, /^More actions/).click();
+  // Waits until the sheet stands still.
+  await button(sheet(page), 'Pause').click({ trial: true });
+  return page;
+}
+
+/** Runs in the page, where no moment of the slide can be missed. */
+const closeAndSeeIfReachable = (panel) =>
+  new Promise((resolve) => {
+    const isShutOff = () => Boolean(panel.closest('[inert][aria-hidden=true]'));
+    new MutationObserver(() => {
+      if (!panel.isConnected) resolve('reachable to the end');
+      else if (isShutOff()) resolve('shut off');
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    panel.querySelector('[aria-label=Close]').click();
+  });
+
+test('a sheet takes no taps and is not read out while it slides away', async ({
+  server,
+  person,
+}) => {
+  const employer = await server.verifiedEmployer();
+  await server.liveJob(employer);
+  const page = await openJobMenu(person, employer);
+  expect(await sheet(page).evaluate(closeAndSeeIfReachable)).toBe('shut off');
+
+  await button(page, /^More actions/).click();
+  await button(sheet(page), 'Pause').click();
+  await expect(page.getByTestId('own-job')).toContainText('Paused');
+});
+
+test('a sheet closes when an alert opens another screen', async ({ server, person }) => {
+  const { employer, seekerSocket, id } = await ongoingChat(server);
+  const page = await openJobMenu(person, employer);
+  await seekerSocket.say(id, '在吗');
+  await page.getByRole('alert').click();
+  await expectPath(page, `/chat/${id}`);
+  await expect(sheet(page)).toHaveCount(0);
+});
