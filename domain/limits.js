@@ -25,6 +25,7 @@ export const LIMITS = {
   pageDefault: 20,
   pageMax: 100,
   applicationsPerDay: 50,
+  countedWaiting: 999,
 };
 
 export const countCharacters = (text) => [...text].length;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { normaliseCreditCode } from '../../domain/creditCode.js';
+import { LIMITS } from '../../domain/limits.js';
 import { mapPage, pageByTime } from '../db/paging.js';
 import { notFound } from '../http/errors.js';
 import { selectOwnJobs, toOwnJob } from '../jobs/ownJobs.js';
@@ -56,9 +57,12 @@ export async function listWaitingJobs(db, { flagged, ...page }) {
   return mapPage(await pageByTime(query, oldestFirst('jobs'), page), toOwnJob);
 }
 
+/** Each count stops one past the limit, so that a backlog does not slow the desk down. */
 export async function countWaiting(db) {
-  const count = (table, ...conditions) =>
-    sql`(select count(*)::int from ${sql.table(table)} where ${sql.join(conditions, sql` and `)})`;
+  const count = (table, ...conditions) => sql`(
+    select count(*)::int from (
+      select from ${sql.table(table)} where ${sql.join(conditions, sql` and `)}
+      limit ${sql.lit(LIMITS.countedWaiting + 1)}) waiting)`;
   return db
     .selectNoFrom([
       count('companies', companyWaits).as('companies'),

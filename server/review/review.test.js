@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { sql } from 'kysely';
 import { jobDetails } from '../testing/fixtures.js';
 import { serverForFile } from '../testing/serverForFile.js';
 import { onPostgresOnly } from '../testing/testDatabase.js';
@@ -180,6 +181,17 @@ describe('the queue', () => {
     assert.match(flagged.flags[0].text, /培 训 費/);
     const after = await reviewer.get('/review/counts');
     assert.deepEqual([after.jobs - before.jobs, after.flaggedJobs - before.flaggedJobs], [2, 1]);
+  });
+
+  test('counts a backlog only as far as 1,000', async () => {
+    const { id } = await (await server.verifiedEmployer()).post('/jobs', jobDetails());
+    await sql`
+      insert into jobs select copy.* from jobs, generate_series(1, 1200) n,
+        jsonb_populate_record(jobs, jsonb_build_object('id', 'backlog' || n)) copy
+      where jobs.id = ${id}`.execute(server.db);
+    const { jobs } = await reviewer.get('/review/counts');
+    await server.db.deleteFrom('jobs').where('id', 'like', 'backlog%').execute();
+    assert.equal(jobs, 1000);
   });
 
   test('the directory finds a company by part of its name or code, as plain text', async () => {

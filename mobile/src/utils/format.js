@@ -73,3 +73,6 @@ export function createFormats(language) {
     placeName: (place) => (language === 'en' && place.nameEn) || place.name,
   };
 }
+
+/** "99+" for a count past `largest`. */
+export const formatCount = (count, largest = 99) => (count > largest ? `${largest}+` : count);

@@ -2,9 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { LIMITS } from '@domain/limits.js';
 import { Chip, PagedList, Screen, Segments, StatusPill, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
 import { useWaitingCounts, useWaitingList } from '@/store/reviewApi';
+import { formatCount } from '@/utils/format';
 import { FlagPills } from './Flags';
 import { ItemRow } from './ItemRow';
 import { itemPath } from './paths';
@@ -35,6 +37,7 @@ function QueueRow({ kind, item, flagged }) {
 export function QueueScreen() {
   const t = useT();
   const counts = useWaitingCounts();
+  const countOf = (name) => formatCount(counts?.[name], LIMITS.countedWaiting);
   const [chosenKind, setChosenKind] = useState();
   const [flagged, setFlagged] = useState(false);
   // Companies come first, because their jobs cannot be approved before they are.
@@ -59,13 +62,13 @@ export function QueueScreen() {
             options={['companies', 'jobs'].map((value) => ({
               value,
               label: t(`review.queue.${value}`),
-              count: counts?.[value],
+              count: countOf(value),
             }))}
           />
           <Chip
             role="checkbox"
             icon={Flag}
-            label={t('review.queue.flagged', { number: counts?.[FLAGGED_COUNT[kind]] }).trim()}
+            label={t('review.queue.flagged', { number: countOf(FLAGGED_COUNT[kind]) }).trim()}
             selected={flagged}
             onPress={() => setFlagged(!flagged)}
           />

@@ -2,10 +2,10 @@ import { Tabs } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/locales';
 import { colors } from '@/styles/colors';
+import { formatCount } from '@/utils/format';
 import { ScreenFrame } from './ScreenFrame';
 
 const BAR_HEIGHT = 58;
-const LARGEST_BADGE = 99;
 
 const screenLayout = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 
@@ -19,7 +19,7 @@ export function RoleTabs({ tabs }) {
     tabBarIcon: ({ color, focused }) => (
       <Icon size={24} color={color} strokeWidth={focused ? 2.4 : 1.8} />
     ),
-    tabBarBadge: unread > LARGEST_BADGE ? `${LARGEST_BADGE}+` : unread || undefined,
+    tabBarBadge: formatCount(unread) || undefined,
     tabBarAccessibilityLabel: unread ? t('common.tabs.withUnread', { title, unread }) : title,
   });
 

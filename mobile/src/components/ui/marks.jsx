@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useT } from '@/locales';
 import { colors } from '@/styles/colors';
 import mark from '@/styles/mark.json';
+import { formatCount } from '@/utils/format';
 import { TONES } from './tones';
 
 export function StatusPill({ label, tone = 'neutral', icon: Icon, className = '' }) {
@@ -62,7 +63,7 @@ export function Badge({ count, label, className = '' }) {
       className={`h-5 min-w-5 items-center justify-center rounded-full bg-link px-1.5 ${className}`}
     >
       <Text allowFontScaling={false} className="text-xs font-bold text-white">
-        {count > 99 ? '99+' : count}
+        {formatCount(count)}
       </Text>
     </View>
   );
