@@ -8,6 +8,7 @@ import { ApiError } from '../http/errors.js';
 
 const ACCESS_LIFE = 15 * MINUTE;
 const IDLE_SESSION_LIFE = 90 * DAY;
+const REMEMBERED_TOKENS = 10_000;
 
 const hash = (token) => createHash('sha256').update(token).digest('base64url');
 const randomToken = () => randomBytes(32).toString('base64url');
@@ -27,8 +28,13 @@ export const loadSigningKey = (db) => settleMeta(db, 'signing_key', randomToken(
 export async function createSessions({ db, clock }) {
   const key = await loadSigningKey(db);
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
-  // Expiry is checked against the injected clock instead.
-  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    // Expiry is checked against the injected clock instead.
+    ignoreExpiration: true,
+    cache: REMEMBERED_TOKENS,
+  });
 
   const issue = ({ id, userId }, refreshToken) => ({
     userId,

@@ -6,20 +6,22 @@ import { openPostgres } from './postgres.js';
 
 /**
  * For the hottest queries: `prepare(text)(values)` gives the rows, and the database plans the text
- * once per connection. It takes its own connection, so never call it inside a transaction.
+ * once per connection, unless `keep` is off. It takes its own connection, so never call it inside a transaction.
  */
-const preparer = (pool) => (text) => {
-  const name = createHash('sha1').update(text).digest('hex');
-  return async (values) => {
-    // pool.query() would discard the embedded database's only connection after an SQL error.
-    const client = await pool.connect();
-    try {
-      return (await client.query({ name, text, values })).rows;
-    } finally {
-      client.release();
-    }
+const preparer =
+  (pool) =>
+  (text, { keep = true } = {}) => {
+    const name = keep ? createHash('sha1').update(text).digest('hex') : undefined;
+    return async (values) => {
+      // pool.query() would discard the embedded database's only connection after an SQL error.
+      const client = await pool.connect();
+      try {
+        return (await client.query({ name, text, values })).rows;
+      } finally {
+        client.release();
+      }
+    };
   };
-};
 
 async function openEngine({ databaseUrl, dataDir }, log) {
   if (databaseUrl) return openPostgres(databaseUrl, log);

@@ -30,7 +30,13 @@ export async function openPostgres(connectionString, log) {
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
   };
-  const pool = new pg.Pool({ ...config, max: 10, idleTimeoutMillis: 0 });
+  const pool = new pg.Pool({
+    ...config,
+    max: 10,
+    idleTimeoutMillis: 0,
+    // On large tables PostgreSQL would compile a statement for far longer than it takes to run.
+    onConnect: (client) => client.query('set jit = off'),
+  });
   // Without these listeners a database restart would end the process.
   const noteLoss = (err) => log.warn({ err }, 'database connection lost');
   pool.on('error', () => {});

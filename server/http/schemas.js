@@ -13,14 +13,20 @@ export function createSerializer(schema) {
   };
 }
 
-export default fp(async (app) => {
-  app.setValidatorCompiler(({ schema }) => (input) => {
+function createValidator(schema) {
+  let compiled;
+  return (input) => {
+    compiled ??= z.compile(schema);
     try {
-      return { value: parseInput(schema, input ?? {}) };
+      return { value: parseInput(compiled, input ?? {}) };
     } catch (error) {
       return { error };
     }
-  });
+  };
+}
+
+export default fp(async (app) => {
+  app.setValidatorCompiler(({ schema }) => createValidator(schema));
   app.setSerializerCompiler(({ schema }) => createSerializer(schema));
 
   // Clients label a call without a body in many ways; only a body that is present must be JSON.

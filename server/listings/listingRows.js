@@ -1,9 +1,10 @@
-import { arcToChordKm, byDistanceFrom, toCartesian } from '../../domain/distance.js';
+import { arcToChordKm, byDistanceFrom } from '../../domain/distance.js';
 import { jobFeatures } from '../../domain/matching/similarity.js';
 import { monthlyPay } from '../../domain/pay.js';
 import { pickFields } from '../../domain/records.js';
 import { foldText } from '../../domain/text/fold.js';
 import { CATEGORY_NAMES } from '../../domain/vocabulary.js';
+import { toCube } from '../db/cube.js';
 import { categoryCode, tagBits } from './codes.js';
 import { listingKeys } from './keys.js';
 
@@ -12,8 +13,6 @@ const CARD_FIELDS = [
   ...['city', 'district', 'lat', 'lng', 'publishedAt'],
 ];
 const SCORED_FIELDS = ['category', 'payMax', 'payUnit', 'lat', 'lng'];
-
-export const toCube = (point) => `(${toCartesian(point)})`;
 
 /** No term holds a line break, so none can match across two fields. */
 const toSearchText = (fields) =>

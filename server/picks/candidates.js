@@ -1,5 +1,5 @@
+import { toCube } from '../db/cube.js';
 import { categoryCode, tagBits } from '../listings/codes.js';
-import { toCube } from '../listings/listingRows.js';
 import { every } from '../search/statements.js';
 
 const MOST_CANDIDATES = 1000;

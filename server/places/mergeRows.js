@@ -1,5 +1,6 @@
 import { distanceKm } from '../../domain/distance.js';
 import { foldText } from '../../domain/text/fold.js';
+import { toCube } from '../db/cube.js';
 import { newId } from '../db/ids.js';
 import { groupBy } from './groupBy.js';
 import { spellingsOf } from './spelling.js';
@@ -48,6 +49,7 @@ export function mergeRows(rows, stored) {
         nameEn,
         ...spellingsOf(name, nameEn),
         ...centre,
+        point: toCube(centre),
         rows: members,
       };
     });

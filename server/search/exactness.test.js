@@ -8,6 +8,7 @@ import { searchQuery } from '../../domain/schemas/search.js';
 import { foldText } from '../../domain/text/fold.js';
 import { CATEGORY_NAMES, TAGS } from '../../domain/vocabulary.js';
 import { loadJobs } from '../demo/loadJobs.js';
+import { allOf } from '../listings/keys.js';
 import { jobDetails, PEOPLES_SQUARE } from '../testing/fixtures.js';
 import { pointAt } from '../testing/points.js';
 import { serverForFile } from '../testing/serverForFile.js';
@@ -177,15 +178,29 @@ async function assertEqualsBruteForce(findAll) {
 test('every mode and filter, paged to the end, equals brute force', () =>
   assertEqualsBruteForce((query) => seeker.all(`/jobs/search?${new URLSearchParams(query)}`)));
 
-for (const walks of [true, false]) {
-  test(`the results are the same when every search is ${walks ? 'walked' : 'looked up'}`, () => {
-    const searchJobs = createSearch(server.context, () => () => walks);
+const WAYS = {
+  walked: { shouldWalk: () => true, chooseKeys: allOf },
+  'looked up': { shouldWalk: () => false, chooseKeys: allOf },
+  'looked up in every city': {
+    shouldWalk: () => false,
+    chooseKeys: (scope, wanted) => (wanted.all.length > 0 ? wanted : scope),
+  },
+};
+
+for (const [way, adviser] of Object.entries(WAYS)) {
+  test(`the results are the same when every search is ${way}`, async () => {
+    const searchJobs = createSearch(server.context, () => adviser);
+    const user = await server.db
+      .selectFrom('sessions')
+      .select(['userId as id', 'id as sessionId'])
+      .where('userId', '=', seeker.id)
+      .executeTakeFirstOrThrow();
     return assertEqualsBruteForce(async (query) => {
       const cards = [];
       let cursor;
       do {
         const page = JSON.parse(
-          await searchJobs(seeker.id, searchQuery.parse({ ...query, cursor })),
+          await searchJobs(user, searchQuery.parse({ ...query, cursor }), () => {}),
         );
         cards.push(...page.items);
         cursor = page.nextCursor;

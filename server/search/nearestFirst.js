@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { arcToChordKm } from '../../domain/distance.js';
 import { id } from '../../domain/schemas/fields.js';
+import { toCube } from '../db/cube.js';
 import { allOf, nearPoint, passingFilters, termInText } from '../listings/keys.js';
-import { toCube } from '../listings/listingRows.js';
 import {
   every,
   first,
@@ -33,8 +33,10 @@ const withKeys = (bind, keys) =>
 
 /** With `keys`, the listings are looked up and sorted; without, the index yields them in order. */
 const aroundPoint = (search, after, keys) => (bind) => {
-  const { origin, radiusKm, category, count } = search;
-  const centre = bind(toCube(origin), 'cube');
+  const { origin, place, radiusKm, category, count } = search;
+  const centre = origin
+    ? bind(toCube(origin), 'cube')
+    : `(select point from ${place.table} where id = ${bind(place.id, 'text')})`;
   const reach = bind(arcToChordKm(radiusKm) + ROUNDING_KM, 'float8');
   const measured = `select *, point <-> ${centre} as chord_km`;
   const inBox = `point <@ cube_enlarge(${centre}, ${reach}, 3)`;
@@ -74,15 +76,15 @@ const alongLine = (search, after, keys) => (bind) => {
   return withCards(bind, search, found, ORDER);
 };
 
-function find({ run, shouldWalk }, search, after = START) {
+function find({ run, adviser }, search, after = START) {
   const { lineId, origin, radiusKm, terms, count } = search;
   const select = lineId ? alongLine : aroundPoint;
   // The ordered indexes hold every filter, and the radius bounds a walk through them.
   if (terms.length === 0) return run(select(search, after));
   const scope = allOf(origin && nearPoint(origin, radiusKm));
   const wanted = allOf(passingFilters(search), ...terms.map(termInText));
-  const keys = shouldWalk(scope, wanted, count) ? undefined : allOf(scope, wanted);
-  return run(select(search, after, keys));
+  if (adviser.shouldWalk(scope, wanted, count, 'text')) return run(select(search, after));
+  return run(select(search, after, adviser.chooseKeys(scope, wanted)));
 }
 
 /** Searches around a point or along a line: by distance, then id. */

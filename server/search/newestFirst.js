@@ -75,24 +75,31 @@ const walkAll = (search, after) => (bind) => {
   return withCards(bind, search, found, ORDER);
 };
 
-async function find({ run, shouldWalk }, search, after = START) {
+async function find({ run, adviser }, search, after = START) {
   const { terms, count } = search;
   const scope = allOf(inCity(search.city));
   const filters = passingFilters(search);
   const anywhere = allOf(filters, ...terms.map(termInText));
-  const allKeys = allOf(scope, anywhere);
-  if (allKeys.all.length === 0) return run(walkAll(search, after));
-  if (!shouldWalk(scope, anywhere, count)) return run(lookUp(search, allKeys, after, NONE));
+  if (allOf(scope, anywhere).all.length === 0) return run(walkAll(search, after));
+
+  const lookUpBy = (wanted, from, lowestRank) =>
+    run(lookUp(search, adviser.chooseKeys(scope, wanted), from, lowestRank));
+  const shouldWalk = (wanted, reads) => adviser.shouldWalk(scope, wanted, count, reads);
+  const ranks = listRanks(terms)
+    .filter(({ rank }) => rank <= after[0])
+    .map(({ rank, keys }) => {
+      const wanted = allOf(filters, ...keys);
+      return { rank, wanted, walks: shouldWalk(wanted, rank === ALL ? 'index' : 'text') };
+    });
+  if (!ranks.some(({ walks }) => walks)) return lookUpBy(anywhere, after, NONE);
 
   const rows = [];
-  for (const { rank, keys } of listRanks(terms)) {
-    if (rank > after[0]) continue;
+  for (const { rank, wanted, walks } of ranks) {
     const from = rank === after[0] ? after : START.with(0, rank);
-    const wanted = allOf(filters, ...keys);
     const fillsPage = (more) => rows.length + more.length >= count;
-    const walked = shouldWalk(scope, wanted, count) ? await run(walk(search, from)) : [];
+    const walked = walks ? await run(walk(search, from)) : [];
     if (fillsPage(walked)) return [...rows, ...walked];
-    rows.push(...(await run(lookUp(search, allOf(scope, wanted), from, rank))));
+    rows.push(...(await lookUpBy(wanted, from, rank)));
     if (fillsPage([])) break;
   }
   // A job that was edited between two of the statements could be under two ranks.

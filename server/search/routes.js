@@ -7,9 +7,12 @@ export default async function searchRoutes(app) {
 
   app.get(
     '/jobs/search',
-    { schema: { querystring: searchQuery, response: { 200: listOf(jobCardView) } } },
-    async ({ user, query }, reply) => {
-      const json = await searchJobs(user.id, query);
+    {
+      config: { rechecksSession: true },
+      schema: { querystring: searchQuery, response: { 200: listOf(jobCardView) } },
+    },
+    async (request, reply) => {
+      const json = await searchJobs(request.user, request.query, () => app.recheckSession(request));
       return reply.type('application/json').send(json);
     },
   );

@@ -1,5 +1,10 @@
+import { isAdmitted } from '../accounts/access.js';
 import { categoryCode, tagBits } from '../listings/codes.js';
 import { toTsquery } from '../listings/keys.js';
+
+const SYNONYM_STEP = 4;
+// Searches with many words are rare and of many shapes, whose plans would fill the database's memory.
+const MOST_PARAMETERS_KEPT = 50;
 
 /**
  * Collects the parameters of one statement. Each is read through a subquery, which hides its value
@@ -17,6 +22,7 @@ export function createRunner(prepare) {
   return (write) => {
     const { values, bind } = createParameters();
     const text = write(bind);
+    if (values.length > MOST_PARAMETERS_KEPT) return prepare(text, { keep: false })(values);
     if (!statements.has(text)) statements.set(text, prepare(text));
     return statements.get(text)(values);
   };
@@ -41,19 +47,25 @@ export const passesFilters = (bind, { category, tags, payMin }) => [
   `monthly_max >= ${bind(payMin, 'float8')}`,
 ];
 
-const toPattern = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+/**
+ * One condition for each term: that `column` holds it or a synonym. `strpos` is twice as fast as
+ * `like any`. The lists are padded to one length, so that they do not multiply the statements.
+ */
+export function holdsTerms(bind, column, terms) {
+  const longest = Math.max(...terms.map((synonyms) => synonyms.length));
+  const length = SYNONYM_STEP * Math.ceil(longest / SYNONYM_STEP);
+  return terms.map((synonyms) => {
+    const holds = (_, at) => `strpos(${column}, ${bind(synonyms[at] ?? null, 'text')}) > 0`;
+    return `(${Array.from({ length }, holds).join(' or ')})`;
+  });
+}
 
-/** One condition for each term: that `column` holds it or a synonym. */
-export const holdsTerms = (bind, column, terms) =>
-  terms.map(
-    (synonyms) => `${column} like any (${bind(synonyms.map(toPattern), 'text[]')}::text[])`,
-  );
-
-/** Adds each card to the rows of `found`, which has a `job_id`. */
-export const withCards = (bind, { seekerId }, found, order) => `
+/** Adds each card to the rows of `found`, which has a `job_id`. Only a valid session gets any. */
+export const withCards = (bind, { user }, found, order) => `
   select found.*, listing.card, listing.station,
     exists (select from applications where job_id = found.job_id
-            and seeker_id = ${bind(seekerId, 'text')} offset 0) as applied
+            and seeker_id = ${bind(user.id, 'text')} offset 0) as applied
   from (${found}) found,
     lateral (select card, station from listings where job_id = found.job_id offset 0) listing
+  where ${isAdmitted(bind(user.sessionId, 'text'))}
   order by ${order}`;

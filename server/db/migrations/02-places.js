@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 export const up = (db) =>
   sql`
+    create extension if not exists cube;
+
     create table added_cities (
       name text primary key,
       name_en text not null,
@@ -27,7 +29,8 @@ export const up = (db) =>
       pinyin text collate "C" not null default '',
       search_text text not null default '',
       lat double precision not null,
-      lng double precision not null
+      lng double precision not null,
+      point cube not null
     );
     create index on stations (city, pinyin, id);
     create index on stations (lat, lng);
@@ -50,7 +53,8 @@ export const up = (db) =>
       pinyin text collate "C" not null default '',
       search_text text not null default '',
       lat double precision not null,
-      lng double precision not null
+      lng double precision not null,
+      point cube not null
     );
     create index on landmarks (city, pinyin, id);
     create index on landmarks (lat, lng);

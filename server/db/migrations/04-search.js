@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 
 export const up = (db) =>
   sql`
-    create extension if not exists cube;
     create extension if not exists btree_gist;
 
     -- One row for each findable job, derived from its approved text by syncListings.

@@ -49,4 +49,6 @@ export const up = (db) =>
     create index on applications (job_id, sent_at, id);
     create index on applications (company_id, sent_at, id);
     create index on applications (company_id, status, sent_at, id);
+    -- Without it the planner expects few applicants for a job and its company, and reads them all.
+    create statistics applications_of_job (mcv) on job_id, company_id from applications;
   `.execute(db);
