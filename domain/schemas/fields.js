@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { countCharacters, LIMITS } from '../limits.js';
+import { isServedLatitude, isServedLongitude } from '../servedArea.js';
 import { CATEGORIES, TAGS } from '../vocabulary.js';
 import { problem } from './problems.js';
 
@@ -45,16 +46,16 @@ export const typedNumber = (schema) => z.preprocess(readNumber, schema);
 
 export const wholeNumber = (min, max) => z.number().min(min).max(max).int();
 
-const range = (min, max) =>
+const coordinate = (isInside) =>
   z.number().refine(
-    (value) => value >= min && value <= max,
+    isInside,
     problem({
       zh: '位置不在中国境内，请检查经度和纬度是否填反。',
       en: 'This point is outside China. Check that latitude and longitude are not swapped.',
     }),
   );
-export const latitude = range(3, 54);
-export const longitude = range(73, 136);
+export const latitude = coordinate(isServedLatitude);
+export const longitude = coordinate(isServedLongitude);
 
 export const category = z.enum(CATEGORIES);
 

@@ -6,9 +6,10 @@ export function BenefitTags({ tags, large }) {
   if (!tags?.length) return null;
   return (
     <View className={`flex-row flex-wrap ${large ? 'gap-1.5' : 'gap-1'}`}>
-      {tags.map((tag) => (
+      {/* Keyed by position, so that a recycled row keeps its views. */}
+      {tags.map((tag, at) => (
         <View
-          key={tag}
+          key={at}
           className={`bg-ink ${large ? 'rounded-lg px-2.5 py-1' : 'rounded-md px-1.5 py-0.5'}`}
         >
           <Text className={`font-medium text-white ${large ? 'text-sm' : 'text-xs'}`}>

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
+import { isServed } from '@domain/servedArea.js';
 import { useFormat } from '@/components/ui';
 import { useT } from '@/locales';
 import { useMapPlacesQuery } from '@/store/placesApi';
-import { isServed, middleOf } from './framing';
+import { middleOf } from './framing';
 import { LeafletHost } from './LeafletHost';
 
 // Coarse, so that small moves reuse one answer and the request does not give an exact position.

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { CITIES } from '@domain/cities/index.js';
+import { isServed } from '@domain/servedArea.js';
 import { CityPicker, nearestCity, useCity } from '@/components/places';
 import { Button, Chip, Sheet, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
-import { isServed } from './framing';
 import { PlaceMap } from './PlaceMap';
 import { PlaceShortcuts } from './PlaceShortcuts';
 

@@ -1,12 +1,6 @@
-import { latitude, longitude } from '@domain/schemas/fields.js';
-
 const KM_PER_DEGREE = 111.2;
 const DEFAULT_REACH_KM = 1.2;
 const ALL_OF_CHINA = { south: 20, west: 98, north: 46, east: 126 };
-
-/** Whether the API accepts the point. */
-export const isServed = ({ lat, lng }) =>
-  latitude.safeParse(lat).success && longitude.safeParse(lng).success;
 
 function boxAround({ lat, lng }, km) {
   const height = km / KM_PER_DEGREE;

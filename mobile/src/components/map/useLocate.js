@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { isServed } from '@domain/servedArea.js';
 import { useConfirm } from '@/components/ui';
 import { useT } from '@/locales';
 import { findPosition } from '@/services/location';
-import { isServed } from './framing';
 
 export function useLocate() {
   const t = useT();

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { SendResumeButton } from '@/components/applications/SendResumeButton';
 import { JobRow } from '@/components/jobs';
 
 /** A row that opens its job, and sends the résumé in one tap while the job is open. */
-export function JobCard({ job, showCity, onOpen }) {
+export const JobCard = memo(function JobCard({ job, showCity, onOpen }) {
   function open() {
     onOpen?.();
     router.push(`/job/${job.id}`);
@@ -17,4 +18,4 @@ export function JobCard({ job, showCity, onOpen }) {
       action={isOpen && <SendResumeButton compact job={job} />}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { EmptyState, itemsOf, PagedList, useFormat } from '@/components/ui';
 import { useT } from '@/locales';
@@ -28,12 +29,12 @@ export function SearchResults({ search }) {
   const summary = useSummary(search);
   const hasResults = itemsOf(query.currentData).length > 0;
 
+  const keepKeyword = useCallback(
+    () => dispatch(keywordUsed(criteria.keyword)),
+    [dispatch, criteria.keyword],
+  );
   const renderJob = (job) => (
-    <JobCard
-      job={job}
-      showCity={job.city !== criteria.city}
-      onOpen={() => dispatch(keywordUsed(criteria.keyword))}
-    />
+    <JobCard job={job} showCity={job.city !== criteria.city} onOpen={keepKeyword} />
   );
 
   // Trying again cannot help with either of these.
