@@ -22,6 +22,7 @@ export const LIMITS = {
   summary: 500,
   keyword: 100,
   keywordTerms: 10,
+  clientId: 128,
   pageDefault: 20,
   pageMax: 100,
   applicationsPerDay: 50,

@@ -66,6 +66,22 @@ test('only a change to reviewed text takes a live job back to review', async ({
   expect(await employer.get(`/jobs/${job.id}`)).toMatchObject({ payMax: 7500, headcount: 9 });
 });
 
+test('a post whose answer was lost is not doubled by the retry', async ({ server, person }) => {
+  const page = await person(await server.verifiedEmployer(), '/hr/job-form');
+  await fillJobForm(page, jobDetails());
+  const loseAnswer = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route((url) => url.pathname === '/jobs', loseAnswer, { times: 1 });
+  const lost = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await button(page, 'Send for review').click();
+  await lost;
+  await button(page, 'Send for review').click();
+  await expect(jobRows(page)).toContainText(['In review']);
+  await expect(jobRows(page)).toHaveCount(1);
+});
+
 test('a rejected job shows its reason and can be resent', async ({ server, person }) => {
   const employer = await server.verifiedEmployer();
   await rejectedJob(server, employer);

@@ -1,12 +1,11 @@
 import * as z from 'zod';
 import { SEEKER_JOB_STATES } from '../jobStatus.js';
 import { LIMITS } from '../limits.js';
-import { id, pageQuery, text, time, typedNumber, wholeNumber } from './fields.js';
+import { clientId, id, pageQuery, text, time, typedNumber, wholeNumber } from './fields.js';
 import { problem } from './problems.js';
 
 /** How many messages an employer may send to a seeker who neither applied nor answered. */
 export const UNANSWERED_MESSAGES = 3;
-export const LONGEST_CLIENT_ID = 128;
 
 export const READ_ONLY_REASONS = [
   'account_deleted',
@@ -25,7 +24,7 @@ export const clientFrame = z.discriminatedUnion('type', [
     type: z.literal('message.send'),
     conversationId: id,
     text: messageText,
-    clientId: text(LONGEST_CLIENT_ID).nullish(),
+    clientId,
   }),
   z.object({ type: z.literal('message.read'), conversationId: id, seq }),
   z.object({ type: z.literal('ping') }),

@@ -32,6 +32,8 @@ export const text = (max) => z.string().trim().check(checkText(max, true)).meta(
 /** Any id that could exist; one that does not is the route's 404. */
 export const id = text(64);
 export const idParams = z.object({ id });
+/** A sender's own name for a write, which makes it safe to send again. */
+export const clientId = text(LIMITS.clientId).nullish();
 export const time = z.iso.datetime();
 
 function readNumber(value) {

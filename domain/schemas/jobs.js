@@ -5,6 +5,7 @@ import { PAY_UNITS } from '../vocabulary.js';
 import { publicCompanyView } from './companies.js';
 import {
   category,
+  clientId,
   latitude,
   longitude,
   optionalText,
@@ -51,6 +52,7 @@ export const jobChanges = jobFields.partial();
 
 export const jobInput = jobFields
   .partial({ tags: true, requirements: true, district: true, draft: true })
+  .extend({ clientId })
   .refine(({ payMin, payMax }) => payMin <= payMax, {
     ...problem(
       { zh: '最高薪资不能低于最低薪资。', en: 'The maximum cannot be below the minimum.' },

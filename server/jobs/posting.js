@@ -3,7 +3,7 @@ import { canEditJob, JOB_FIELDS, jobStatusAfterEdit } from '../../domain/jobStat
 import { changedFields, pickFields } from '../../domain/records.js';
 import { jobInput } from '../../domain/schemas/jobs.js';
 import { assertNotSuspended, lockCompany } from '../companies/companyStore.js';
-import { newId } from '../db/ids.js';
+import { idFor, newId } from '../db/ids.js';
 import { ApiError, parseInput } from '../http/errors.js';
 import { requireCity } from '../places/cities.js';
 import { findNearStationIds } from '../places/nearStations.js';
@@ -24,10 +24,19 @@ const enterStatus = (job, status, clock) =>
     ? { status, submittedAt: clock.now(), rejectReason: null }
     : { status };
 
+/** The text may have changed since the first try, whose answer the sender never saw. */
+async function postAgain(trx, clock, ownerUserId, jobId, input) {
+  const job = await editJob(trx, clock, ownerUserId, jobId, { ...NOTHING_GIVEN, ...input });
+  const staysAsItIs = input.draft || job.status !== 'draft';
+  return staysAsItIs ? job : moveOwnJob(trx, clock, ownerUserId, jobId, 'submit');
+}
+
 export async function createJob(trx, clock, ownerUserId, input) {
   const company = await lockCompany(trx, { ownerUserId }, () => new ApiError('company_required'));
   assertNotSuspended(company);
-  const id = newId();
+  const id = input.clientId ? idFor(`${company.id}/${input.clientId}`) : newId();
+  const posted = await trx.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();
+  if (posted) return postAgain(trx, clock, ownerUserId, id, input);
   await trx
     .insertInto('jobs')
     .values({

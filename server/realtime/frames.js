@@ -1,5 +1,4 @@
 import { LIMITS } from '../../domain/limits.js';
-import { LONGEST_CLIENT_ID } from '../../domain/schemas/chat.js';
 import { ApiError } from '../http/errors.js';
 import { languageOf } from '../http/language.js';
 
@@ -14,7 +13,7 @@ function readJson(bytes) {
 /** Enough to echo an id that is refused for its length, but not a whole oversized frame. */
 const echoOf = (clientId) =>
   typeof clientId === 'number' ||
-  (typeof clientId === 'string' && clientId.length <= 10 * LONGEST_CLIENT_ID)
+  (typeof clientId === 'string' && clientId.length <= 10 * LIMITS.clientId)
     ? clientId
     : undefined;
 

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
@@ -22,6 +23,8 @@ export function JobForm({ title, draftKey, values, job, company }) {
   const [moveJob] = useMoveOwnJobMutation();
   const { form, draft } = useDraftForm(draftKey, jobInput, values);
   const [savingDraft, setSavingDraft] = useState(false);
+  // A retry after a lost answer then reaches the same job.
+  const [clientId, setClientId] = useState(() => nanoid());
   const { isSubmitting } = form.formState;
   const unsubmitted = !job || awaitsSubmission(job);
   const published = job?.status === 'live' || job?.status === 'paused';
@@ -30,12 +33,13 @@ export function JobForm({ title, draftKey, values, job, company }) {
   const save = (asDraft) =>
     form.submit(async (input) => {
       setSavingDraft(asDraft);
-      let saved = await saveJob({ ...input, id: job?.id, draft: asDraft }).unwrap();
+      let saved = await saveJob({ ...input, id: job?.id, clientId, draft: asDraft }).unwrap();
       // Saving alone submits only a job whose reviewed text has changed.
       if (!asDraft && awaitsSubmission(saved)) {
         saved = await moveJob({ id: saved.id, move: 'submit' }).unwrap();
       }
       draft.forget();
+      setClientId(nanoid());
       toast.success(t(saved.status === 'pending' ? 'hiring.done.submit' : 'hiring.done.save'));
       if (job) goBack('/hr/jobs');
       else router.dismissTo('/hr/jobs');
