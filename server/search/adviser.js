@@ -4,15 +4,18 @@ import { estimateEntries, estimateShare, NO_SAMPLE, takeSample } from './keyCoun
 
 const SAMPLE_LIFE = 10 * MINUTE;
 
-// Rough costs in microseconds. A step of a walk reads only the ordered index, or the text too.
-const STEP_COST = { index: 0.4, text: 3 };
+// Rough costs in microseconds: to step through an ordered index, to read an entry of the inverted
+// index, to fetch a listing, and to search a byte of its text.
+const STEP_COST = 0.4;
 const ENTRY_COST = 0.01;
-const MATCH_COST = 4;
+const ROW_COST = 3;
+const BYTE_COST = 0.004;
 
 function adviseFrom(sample) {
+  const stepCosts = { index: STEP_COST, text: STEP_COST + ROW_COST + BYTE_COST * sample.textBytes };
   const lookupCost = (keys) =>
     sample.total *
-    (ENTRY_COST * estimateEntries(sample, keys) + MATCH_COST * estimateShare(sample, keys));
+    (ENTRY_COST * estimateEntries(sample, keys) + ROW_COST * estimateShare(sample, keys));
 
   /** Crossing a rare word with a large city costs more than reading its matches everywhere. */
   function chooseKeys(scope, wanted) {
@@ -23,7 +26,7 @@ function adviseFrom(sample) {
   function shouldWalk(scope, wanted, count, reads) {
     const inScope = sample.total * estimateShare(sample, scope);
     const steps = Math.min(inScope, count / estimateShare(sample, wanted));
-    return steps * STEP_COST[reads] < lookupCost(chooseKeys(scope, wanted));
+    return steps * stepCosts[reads] < lookupCost(chooseKeys(scope, wanted));
   }
 
   return { chooseKeys, shouldWalk };

@@ -4,18 +4,20 @@ const SAMPLE_SIZE = 3000;
 // A key that the sample lacks is still somewhere.
 const LEAST_SHARE = 0.5 / SAMPLE_SIZE;
 
-export const NO_SAMPLE = { total: 0, shares: new Map(), prefixShares: new Map() };
+export const NO_SAMPLE = { total: 0, textBytes: 0, shares: new Map(), prefixShares: new Map() };
 
 const withoutLast = (key) => [...key].slice(0, -1).join('');
 
-/** How common each key is. Job ids are random, so the first ones are a fair sample. */
+/** How common each key is, and how long a text. Job ids are random, so the first ones are a fair sample. */
 export async function takeSample(db) {
-  const sampled = `select keys from listings order by job_id limit ${SAMPLE_SIZE}`;
+  const sampled = (column) => `select ${column} from listings order by job_id limit ${SAMPLE_SIZE}`;
   const { rows } = await sql`
     select (select count(*)::integer from listings) as total,
-      (select json_agg(json_build_array(word, ndoc)) from ts_stat(${sampled}) where ndoc > 1) as counts
+      (select coalesce(avg(octet_length(words)), 0)::integer
+       from (${sql.raw(sampled('words'))}) sample) as text_bytes,
+      (select json_agg(json_build_array(word, ndoc)) from ts_stat(${sampled('keys')}) where ndoc > 1) as counts
   `.execute(db);
-  const [{ total, counts }] = rows;
+  const [{ total, textBytes, counts }] = rows;
   const size = Math.min(total, SAMPLE_SIZE);
   const shares = new Map(counts?.map(([key, count]) => [key, count / size]));
   const prefixShares = new Map();
@@ -23,7 +25,7 @@ export async function takeSample(db) {
     const prefix = withoutLast(key);
     prefixShares.set(prefix, (prefixShares.get(prefix) ?? 0) + share);
   }
-  return { total, shares, prefixShares };
+  return { total, textBytes, shares, prefixShares };
 }
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);

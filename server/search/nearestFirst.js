@@ -12,6 +12,7 @@ import {
   isInCategory,
   passesFilters,
   withCards,
+  withWords,
 } from './statements.js';
 
 // Distances here are straight lines through the Earth, which sort as great circles do.
@@ -38,13 +39,17 @@ const aroundPoint = (search, after, keys) => (bind) => {
     ? bind(toCube(origin), 'cube')
     : `(select point from ${place.table} where id = ${bind(place.id, 'text')})`;
   const reach = bind(arcToChordKm(radiusKm) + ROUNDING_KM, 'float8');
-  const measured = `select *, point <-> ${centre} as chord_km`;
+  const chord = `point <-> ${centre} as chord_km`;
   const inBox = `point <@ cube_enlarge(${centre}, ${reach}, 3)`;
   const source = keys
-    ? `${measured} from ${withKeys(bind, keys)}`
+    ? withWords(
+        `select job_id, category, tags, monthly_max, ${chord} from ${withKeys(bind, keys)}
+         where ${inBox}`,
+        'chord_km',
+      )
     : inIndexOrder(
         bind,
-        `${measured} from listings where ${every(inBox, isInCategory(bind, category))}
+        `select *, ${chord} from listings where ${every(inBox, isInCategory(bind, category))}
          order by chord_km`,
       );
   // The index knows nothing of ids, so everything as near as the last row is fetched, then sorted.

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { id } from '../../domain/schemas/fields.js';
 import { allOf, anyOf, inCity, passingFilters, termInText, termInTitle } from '../listings/keys.js';
-import { every, first, hasKeys, holdsTerms, passesFilters, withCards } from './statements.js';
+import {
+  every,
+  first,
+  hasKeys,
+  holdsTerms,
+  passesFilters,
+  withCards,
+  withWords,
+} from './statements.js';
 
 // A listing's rank says how many of the terms are in its title.
 const [NONE, SOME, ALL] = [0, 1, 2];
@@ -54,15 +62,16 @@ const walk = (search, after) => (bind) => {
 const lookUp = (search, keys, after, lowestRank) => (bind) => {
   const { terms, city, count } = search;
   const rank = bind(after[0], 'integer');
-  const found = `
+  const ranked = `
     select * from (
       select job_id, published_ms, ${rankOf(bind, terms)} as rank
       from (select * from listings where ${hasKeys(bind, keys)} offset 0) candidates
-      where ${every(isInCity(bind, city), passesFilters(bind, search), holdsTerms(bind, 'words', terms))}
-      offset 0) matches
+      where ${every(isInCity(bind, city), passesFilters(bind, search))} offset 0) scoped
     where rank >= ${bind(lowestRank, 'integer')}
-      and (rank < ${rank} or rank = ${rank} and ${isOlder(bind, after)})
-    order by ${ORDER} ${first(bind, count)}`;
+      and (rank < ${rank} or rank = ${rank} and ${isOlder(bind, after)})`;
+  const found = `
+    select job_id, published_ms, rank from (${withWords(ranked, ORDER)}) matches
+    where ${every(holdsTerms(bind, 'words', terms))} order by ${ORDER} ${first(bind, count)}`;
   return withCards(bind, search, found, ORDER);
 };
 

@@ -60,6 +60,11 @@ export function holdsTerms(bind, column, terms) {
   });
 }
 
+/** Sorts rows and then adds `words` as they are read, so no text is fetched past the page's end. */
+export const withWords = (select, order) => `
+  select *, (select words from listings where job_id = sorted.job_id)
+  from (${select} order by ${order} offset 0) sorted order by ${order} offset 0`;
+
 /** Adds each card to the rows of `found`, which has a `job_id`. Only a valid session gets any. */
 export const withCards = (bind, { user }, found, order) => `
   select found.*, listing.card, listing.station,
