@@ -1,4 +1,13 @@
-import { acceptLists, button, expect, expectPath, signIn, tab, test } from './support/index.js';
+import {
+  acceptLists,
+  button,
+  expect,
+  expectPath,
+  shown,
+  signIn,
+  tab,
+  test,
+} from './support/index.js';
 
 test('a link to a job opens that job after sign-in, with Home behind it', async ({
   server,
@@ -70,4 +79,12 @@ test('a link to a chat or to Applications opens it after sign-in and after a rel
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await expectPath(page, path);
   }
+});
+
+test('a link to something that does not exist says so, and offers no retry', async ({ person }) => {
+  const page = await person('seeker', '/my-data/phone');
+  await expect(shown(page, 'This does not exist, or is not yours to see.')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expectPath(page, '/privacy');
 });

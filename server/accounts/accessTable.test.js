@@ -50,7 +50,7 @@ const TABLE = [
   ['POST /privacy/accept', SIGNED_IN, { body: { version } }],
   ['GET /me', SIGNED_IN],
   ['PUT /me/role', [401, 200, 200, 409, 409, 403], { body: { role: 'seeker' } }],
-  ['GET /me/data/:key', SIGNED_IN, { id: 'phone' }],
+  ['GET /me/data/:key', SIGNED_IN, { id: 'account' }],
   ['GET /me/disclosures', SIGNED_IN],
   ['GET /me/export', SIGNED_IN],
 

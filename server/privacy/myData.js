@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
+import { findRow } from '../../domain/privacy/lists.js';
 import { pickFields } from '../../domain/records.js';
+import { notFound } from '../http/errors.js';
 import { HOLDINGS } from './registry/index.js';
+import { findVersion } from './versions.js';
 
 const RECORDS_SHOWN = 20;
 const EXPORT_BATCH = 1000;
@@ -40,6 +43,10 @@ async function readGroup(db, userId, holding) {
 /** What is held on a person under one collected row. */
 export async function readMyData(db, userId, key) {
   const holdings = readable.filter(({ row }) => row === key);
+  // "Not stored" is a promise, which only a listed row can make.
+  if (holdings.length === 0 && !findRow((await findVersion(db)).lists.collected, key)) {
+    throw notFound();
+  }
   const groups = await Promise.all(holdings.map((holding) => readGroup(db, userId, holding)));
   return {
     key,

@@ -81,6 +81,7 @@ test('My data answers for every row, and says what is not collected or not store
   ]);
   assert.equal((await seeker.get('/me/data/position')).stored, false);
   assert.equal((await seeker.get('/me/data/notifications')).stored, true);
+  assert.equal(await seeker.refusal('GET', '/me/data/phone'), '404 not_found');
 });
 
 test('disclosures name the approved company, what it got, and nothing unreviewed', async () => {

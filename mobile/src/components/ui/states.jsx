@@ -33,13 +33,14 @@ export function EmptyState({ icon: Icon = Inbox, title, text, action, children }
 export function ErrorState({ error, onRetry, busy }) {
   const t = useT();
   const errorText = useErrorText();
+  const mayHelp = onRetry && error?.reason !== 'not_found';
   return (
     <EmptyState
       icon={CircleAlert}
       title={t('kit.loadFailed')}
       text={errorText(error)}
       action={
-        onRetry && { label: t('kit.retry'), variant: 'outline', busy, onPress: () => onRetry() }
+        mayHelp && { label: t('kit.retry'), variant: 'outline', busy, onPress: () => onRetry() }
       }
     />
   );
