@@ -62,3 +62,8 @@ for (const [role, path] of [
     await expect(page.getByRole('switch', { name: 'Daily picks' })).toHaveCount(0);
   });
 }
+
+test('an employer sees the company’s initial that seekers see', async ({ server, person }) => {
+  const page = await person(await server.verifiedEmployer({ name: '上海青禾仓储' }), '/hr/me');
+  await expect(shown(page, '青', { exact: true })).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import Building from 'lucide-react-native/icons/building';
+import { CompanyAvatar } from '@/components/jobs';
 import { LinkRow } from '@/components/settings/LinkRow';
 import { Group } from '@/components/ui';
 import { useT } from '@/locales';
@@ -11,7 +12,7 @@ export function EmployerMe() {
   const { onboarded } = useUser();
   const { data: company } = useOwnCompany();
   return (
-    <MeScreen name={company?.name}>
+    <MeScreen name={company?.name} avatar={<CompanyAvatar company={company} size={64} />}>
       <Group>
         <LinkRow
           icon={Building}

@@ -5,19 +5,19 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Text, View } from 'react-native';
 import { ROLE_ICONS } from '@/components/auth/roleIcons';
 import { LinkRow } from '@/components/settings/LinkRow';
-import { Avatar, Group, Screen } from '@/components/ui';
+import { Group, Screen } from '@/components/ui';
 import { useT } from '@/locales';
 import { useUser } from '@/store/session';
 import { colors } from '@/styles/colors';
 import { mayChangeRole } from '@/utils/routeAccess';
 
-function Identity({ name, user }) {
+function Identity({ name, avatar, user }) {
   const t = useT();
   const Icon = ROLE_ICONS[user.role];
   return (
     <View className="flex-row items-center gap-4 pb-3">
       {name ? (
-        <Avatar name={name} size={64} />
+        avatar
       ) : (
         <View className="h-16 w-16 items-center justify-center rounded-full bg-fill">
           <Icon size={28} color={colors.ink} />
@@ -34,12 +34,12 @@ function Identity({ name, user }) {
 }
 
 /** The Me tab of any role: who is signed in, that role's own rows, then the rows that all share. */
-export function MeScreen({ name, children }) {
+export function MeScreen({ name, avatar, children }) {
   const t = useT();
   const user = useUser();
 
   return (
-    <Screen tab title={t('common.tabs.me')} header={<Identity name={name} user={user} />}>
+    <Screen tab title={t('common.tabs.me')} header={<Identity {...{ name, avatar, user }} />}>
       {children}
       <Group>
         {mayChangeRole(user) && (

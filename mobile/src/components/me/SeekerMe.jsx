@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import FileText from 'lucide-react-native/icons/file-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { LinkRow } from '@/components/settings/LinkRow';
-import { Group } from '@/components/ui';
+import { Avatar, Group } from '@/components/ui';
 import { useT } from '@/locales';
 import { useGetResumeQuery } from '@/store/resumeApi';
 import { MeScreen } from './MeScreen';
@@ -11,7 +11,7 @@ export function SeekerMe() {
   const t = useT();
   const { data: resume } = useGetResumeQuery();
   return (
-    <MeScreen name={resume?.name}>
+    <MeScreen name={resume?.name} avatar={<Avatar name={resume?.name} size={64} />}>
       <Group>
         <LinkRow
           icon={FileText}
