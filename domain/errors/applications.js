@@ -24,7 +24,7 @@ export default {
   },
   talent_needs_verification: {
     status: 403,
-    zh: '公司通过认证后才能查看人才。',
+    zh: '企业通过认证后才能查看人才。',
     en: 'Only a verified company can search for talent.',
   },
 };

@@ -45,7 +45,7 @@ export default {
   },
   unreachable: {
     status: 503,
-    zh: '暂时连不上服务，请检查网络后重试。',
+    zh: '连不上服务，请检查网络后重试。',
     en: 'The service cannot be reached. Check your connection and try again.',
   },
 };

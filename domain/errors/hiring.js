@@ -17,27 +17,27 @@ export default {
   },
   company_exists: {
     status: 409,
-    zh: '你已经提交过一家公司。',
+    zh: '你已经提交过一家企业。',
     en: 'You have already submitted a company.',
   },
   company_required: {
     status: 403,
-    zh: '请先提交公司资料。',
+    zh: '请先提交企业资料。',
     en: 'Submit your company details first.',
   },
   company_suspended: {
     status: 403,
-    zh: '公司已被暂停，不能进行这个操作。',
+    zh: '企业已被暂停，不能进行这个操作。',
     en: 'The company is suspended, so this is not allowed.',
   },
   company_not_verified: {
     status: 409,
-    zh: '公司通过认证后才能进行这个操作。',
+    zh: '企业通过认证后才能进行这个操作。',
     en: 'The company has to be verified first.',
   },
   credit_code_held: {
     status: 409,
-    zh: '这个信用代码已由另一家公司持有，释放后才能通过。',
+    zh: '这个信用代码已由另一家企业持有，释放后才能通过。',
     en: 'Another company holds this credit code. It has to be released first.',
   },
   move_not_allowed: {

@@ -93,8 +93,8 @@ export default {
     },
   },
   company: {
-    status: '查看公司状态',
-    setUp: '填写公司资料',
+    status: '查看企业状态',
+    setUp: '填写企业资料',
   },
   applicants: {
     title: '应聘者',

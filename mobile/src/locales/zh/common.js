@@ -28,7 +28,7 @@ export default {
     talent: '人才',
     queue: '待审核',
     reports: '举报',
-    companies: '公司',
+    companies: '企业',
     withUnread: '%{title}，%{unread} 条待查看',
   },
 };

@@ -80,7 +80,7 @@ export default {
   },
   export: {
     label: '导出我的信息',
-    hint: '我们保存的全部信息，JSON 文件',
+    hint: '全部信息，存为 JSON 文件',
     failed: '文件保存失败，请检查存储空间后重试。',
   },
   disclosures: {

@@ -14,7 +14,7 @@ export default {
   sinceApproval: '与上次通过时相比的改动',
   flagFound: '%{label}：%{found}',
   item: {
-    companies: '公司审核',
+    companies: '企业审核',
     jobs: '职位审核',
     reports: '举报详情',
   },
@@ -26,12 +26,12 @@ export default {
   },
   queue: {
     title: '审核队列',
-    companies: '公司',
+    companies: '企业',
     jobs: '职位',
     flagged: '有标记 %{number}',
     changed: '有改动',
     none: {
-      companies: '没有待审核的公司',
+      companies: '没有待审核的企业',
       jobs: '没有待审核的职位',
     },
     noneFlagged: '没有带标记的内容',
@@ -39,20 +39,20 @@ export default {
     showAll: '查看全部',
   },
   edited: {
-    text: '你打开之后，雇主又做了修改。现在显示的是新版本，请核对后再处理。',
+    text: '你打开之后，招聘方又做了修改。现在显示的是新版本，请核对后再处理。',
     changes: '你打开之后的改动',
     checked: '我已核对新版本',
   },
   overtaken: {
-    companies: '这家公司已经处理过了，上方是它现在的状态。',
-    jobs: '这个职位已经审核过，或已被雇主关闭，上方是它现在的状态。',
+    companies: '这家企业已经处理过了，上方是它现在的状态。',
+    jobs: '这个职位已经审核过，或已被招聘方关闭，上方是它现在的状态。',
     reports: '这条举报已经处理过了。',
   },
   decided: {
     approve: '已通过',
-    reject: '已驳回，雇主会看到原因',
-    suspend: '已暂停该公司',
-    reinstate: '已恢复该公司',
+    reject: '已驳回，招聘方会看到原因',
+    suspend: '已暂停该企业',
+    reinstate: '已恢复该企业',
     release: '已释放信用代码',
     takedown: '职位已下架',
     dismiss: '已忽略这条举报',
@@ -60,22 +60,22 @@ export default {
   ask: {
     reject: {
       title: '驳回原因',
-      text: '雇主会看到原因，修改后可以重新提交。',
+      text: '招聘方会看到原因，修改后可以重新提交。',
       confirm: '确认驳回',
     },
     suspend: {
-      title: '暂停公司',
-      text: '%{name} 所有招聘中和已暂停的职位将永久下架，聊天变为只读。雇主会看到原因。',
+      title: '暂停企业',
+      text: '%{name} 所有招聘中和已暂停的职位将永久下架，聊天变为只读。招聘方会看到原因。',
       confirm: '确认暂停',
     },
     reinstate: {
-      title: '恢复公司',
+      title: '恢复企业',
       text: '%{name} 将回到暂停前的状态；若信用代码已释放，则需重新审核。已下架的职位不会恢复。',
       confirm: '确认恢复',
     },
     release: {
       title: '释放信用代码',
-      text: '%{name} 将不再持有这个代码，也不再是认证公司，其职位将无法被搜到。之后其他公司可以用这个代码通过审核。',
+      text: '%{name} 将不再持有这个代码，也不再是认证企业，其职位将无法被搜到。之后其他企业可以用这个代码通过审核。',
       confirm: '确认释放',
     },
   },
@@ -86,7 +86,7 @@ export default {
     },
     mismatch: {
       label: '信息不一致',
-      text: '公司名称或信用代码与营业执照不一致。',
+      text: '企业名称或信用代码与营业执照不一致。',
     },
     notLicence: {
       label: '执照无效',
@@ -106,7 +106,7 @@ export default {
     },
     agencyWork: {
       label: '不是直招',
-      text: '只能发布本公司直接招聘的职位。',
+      text: '只能发布本企业直接招聘的职位。',
     },
     contact: {
       label: '含联系方式',
@@ -130,19 +130,19 @@ export default {
     },
     charged: {
       label: '向求职者收费',
-      text: '该公司向求职者收取了费用。',
+      text: '该企业向求职者收取了费用。',
     },
     fakeJobs: {
       label: '虚假职位',
-      text: '该公司发布了虚假职位。',
+      text: '该企业发布了虚假职位。',
     },
     notOwner: {
       label: '冒用执照',
-      text: '营业执照属于另一家公司。',
+      text: '营业执照属于另一家企业。',
     },
     newAccount: {
       label: '已更换账号',
-      text: '该公司已改用另一个账号招聘。',
+      text: '该企业已改用另一个账号招聘。',
     },
   },
   flags: {
@@ -152,7 +152,7 @@ export default {
     },
     fee_denied: {
       label: '声明不收费',
-      text: '只是声明不收费、免费或由公司承担，通常没有问题。',
+      text: '只是声明不收费、免费或由企业承担，通常没有问题。',
     },
     agency: {
       label: '疑似中介',
@@ -184,22 +184,22 @@ export default {
     },
   },
   job: {
-    unverified: '公司未认证',
-    openCompany: '查看公司',
+    unverified: '企业未认证',
+    openCompany: '查看企业',
     blockedBy: {
-      pending: '公司还在等待审核，请先审核公司。',
-      rejected: '公司已被驳回，公司通过认证后才能通过这个职位。',
-      suspended: '公司已被暂停，不能通过这个职位。',
+      pending: '企业还在等待审核，请先审核企业。',
+      rejected: '企业已被驳回，企业通过认证后才能通过这个职位。',
+      suspended: '企业已被暂停，不能通过这个职位。',
     },
   },
   company: {
-    name: '公司名称',
+    name: '企业名称',
     creditCode: '统一社会信用代码',
     contactRole: '联系人职务',
-    sameCode: '使用同一代码的公司',
+    sameCode: '使用同一代码的企业',
     holder: '%{status} · 持有该代码',
     claimant: '%{status} · 未持有该代码',
-    heldNote: '代码被持有期间，其他公司不能用它通过审核。',
+    heldNote: '代码被持有期间，其他企业不能用它通过审核。',
   },
   licence: {
     title: '营业执照',
@@ -212,14 +212,14 @@ export default {
     failed: '照片没有加载出来，看到照片后才能通过。',
   },
   directory: {
-    search: '公司名称或信用代码',
+    search: '企业名称或信用代码',
     status: '状态',
     all: '全部',
     newestFirst: '最新注册的在前',
     joined: '%{day}注册',
-    none: '还没有公司',
-    noneText: '雇主提交公司资料后会显示在这里。',
-    noMatch: '没有符合条件的公司',
+    none: '还没有企业',
+    noneText: '招聘方提交企业资料后会显示在这里。',
+    noMatch: '没有符合条件的企业',
     noMatchText: '试试名称或代码的一部分，或换一个状态。',
   },
   history: {
@@ -229,10 +229,10 @@ export default {
     you: '由你处理',
     reviewer: '审核员 %{id}',
     actions: {
-      company_approve: '公司通过认证',
-      company_reject: '公司被驳回',
-      company_suspend: '公司被暂停',
-      company_reinstate: '公司已恢复',
+      company_approve: '企业通过认证',
+      company_reject: '企业被驳回',
+      company_suspend: '企业被暂停',
+      company_reinstate: '企业已恢复',
       company_release: '信用代码被释放',
       job_approve: '职位通过：%{title}',
       job_reject: '职位驳回：%{title}',
@@ -251,7 +251,7 @@ export default {
     jobNow: '职位现状',
     chat: '随举报提交的聊天记录',
     seeker: '求职者',
-    employer: '雇主',
+    employer: '招聘方',
     erased: '（已删除）',
     dismiss: '忽略举报',
     takeDown: '下架职位',

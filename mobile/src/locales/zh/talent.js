@@ -14,5 +14,5 @@ export default {
   chat: '发起沟通',
   chooseJob: '想聊哪个职位？',
   needsLiveJob: '沟通需要一个招聘中的职位，请先发布。',
-  disclosed: '对方可以看到你的公司查看过这份简历。',
+  disclosed: '对方可以看到你的企业查看过这份简历。',
 };
