@@ -63,15 +63,18 @@ test('up to 1,000 candidates, picks equal the brute-force top 20', async () => {
   await assertTopTwenty({ categories: ['security', 'courier'], needsHousing: true }, null);
 });
 
-test('past 1,000, the 500 newest and the 500 nearest are scored, fitting pay first', async () => {
-  const resume = { categories: ['warehouse', 'security', 'courier'], payMin: 9000, ...home };
-  const fits = (job) => Number(monthlyPay(job.payMax, job.payUnit) >= resume.payMin);
-  const first500 = (order) =>
-    jobs.toSorted((a, b) => fits(b) - fits(a) || order(a, b)).slice(0, 500);
-  const nearestFirst = (a, b) => distanceKm(a, PEOPLES_SQUARE) - distanceKm(b, PEOPLES_SQUARE);
-  const bounded = new Set([...first500(newestFirst), ...first500(nearestFirst)]);
-  await assertTopTwenty(resume, PEOPLES_SQUARE, [...bounded]);
-});
+// The lower pay leaves more than 500 fitting jobs in one category, and the higher one in none.
+for (const payMin of [3000, 9000]) {
+  test(`past 1,000, the 500 newest and 500 nearest are scored, ¥${payMin} and up first`, async () => {
+    const resume = { categories: ['warehouse', 'security', 'courier'], payMin, ...home };
+    const fits = (job) => Number(monthlyPay(job.payMax, job.payUnit) >= payMin);
+    const first500 = (order) =>
+      jobs.toSorted((a, b) => fits(b) - fits(a) || order(a, b)).slice(0, 500);
+    const nearestFirst = (a, b) => distanceKm(a, PEOPLES_SQUARE) - distanceKm(b, PEOPLES_SQUARE);
+    const bounded = new Set([...first500(newestFirst), ...first500(nearestFirst)]);
+    await assertTopTwenty(resume, PEOPLES_SQUARE, [...bounded]);
+  });
+}
 
 test('a job that was applied to is no longer picked', async () => {
   const seeker = await server.seeker();
