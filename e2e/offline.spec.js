@@ -88,3 +88,12 @@ test('a cache from another release is ignored, and signing out offline erases it
   await expectPath(page, '/welcome');
   await expect.poll(() => storedText(page)).not.toContain(pick.id);
 });
+
+test('on a small phone, Retry stays clear of the tab bar and the banner', async ({ person }) => {
+  const page = await person('seeker', '/me', { width: 320, height: 640 });
+  await button(page, 'Settings').waitFor();
+  page.network.cut();
+  await tab(page, 'Search').click();
+  await expect(banner(page)).toBeVisible();
+  await expect(button(page, 'Retry')).toBeInViewport({ ratio: 1 });
+});

@@ -46,6 +46,6 @@ export default {
   unreachable: {
     status: 503,
     zh: '连不上服务，请检查网络后重试。',
-    en: 'The service cannot be reached. Check your connection and try again.',
+    en: 'The service cannot be reached. Check your connection.',
   },
 };

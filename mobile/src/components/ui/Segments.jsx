@@ -13,7 +13,7 @@ export function Segments({ options, value, onChange, label, className = '' }) {
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 flex-row items-center justify-center gap-1 rounded-xl px-0.5 py-1 active:opacity-70 ${selected ? 'bg-ink' : 'bg-fill'}`}
+            className={`min-h-11 min-w-11 shrink grow flex-row items-center justify-center gap-1 rounded-xl px-1 py-1 active:opacity-70 ${selected ? 'bg-ink' : 'bg-fill'}`}
           >
             {Icon && <Icon size={16} color={color} />}
             <Text

@@ -1,10 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { ActivityIndicator, Text, View } from 'react-native';
+import { ActivityIndicator, Text, useWindowDimensions, View } from 'react-native';
 import { useT } from '@/locales';
 import { colors } from '@/styles/colors';
 import { Button } from './Button';
 import { useErrorText } from './useErrorText';
+
+// Below this, the usual margins would push the action under the tab bar.
+const ROOMY_HEIGHT = 700;
 
 export function LoadingState({ label }) {
   const t = useT();
@@ -17,8 +20,9 @@ export function LoadingState({ label }) {
 }
 
 export function EmptyState({ icon: Icon = Inbox, title, text, action, children }) {
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-12">
+    <View className={`grow items-center justify-center gap-2 px-6 ${roomy ? 'py-12' : 'py-3'}`}>
       <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-fill">
         <Icon size={34} strokeWidth={1.5} color={colors.ink} />
       </View>
