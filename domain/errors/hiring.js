@@ -27,7 +27,7 @@ export default {
   },
   company_suspended: {
     status: 403,
-    zh: '企业已被暂停，不能进行这个操作。',
+    zh: '企业已被停用，不能进行这个操作。',
     en: 'The company is suspended, so this is not allowed.',
   },
   company_not_verified: {

@@ -72,3 +72,11 @@ test.each(['$&', "$'", '%{count}', '{{title}}', '<b>'])('a user’s %s stays as 
     `为你找到 1 个工作，比如“${title}”`,
   );
 });
+
+test.each([
+  ['en', ['No applicants', '1 applicant', '2 applicants']],
+  ['zh', ['暂无投递', '1 人投递', '2 人投递']],
+])('a count of none, one and two reads naturally in %s', (language, texts) => {
+  setLanguage(language);
+  expect([0, 1, 2].map((count) => translate('hiring.jobs.applicants', { count }))).toEqual(texts);
+});

@@ -7,7 +7,7 @@ import zh from './zh';
 export const LANGUAGE_NAMES = { zh: '简体中文', en: 'English' };
 
 const i18n = new I18n({ en, zh });
-i18n.pluralization.register('zh', () => ['other']);
+i18n.pluralization.register('zh', (_i18n, count) => (count === 0 ? ['zero', 'other'] : ['other']));
 
 // One pass, so that a value which itself looks like a placeholder stays as it was typed.
 i18n.interpolate = (_i18n, message, values) =>

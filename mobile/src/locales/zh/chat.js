@@ -49,7 +49,7 @@ export default {
     title: '这个对话只能查看',
     account_deleted: '对方已注销账号。',
     job_closed: '职位已关闭。',
-    company_suspended: '这家企业已被暂停招聘。',
+    company_suspended: '这家企业已被停用。',
     job_removed: '职位已下架。',
     blocked: '对方屏蔽了这个对话。',
     ownBlock: '你屏蔽了这个对话。',

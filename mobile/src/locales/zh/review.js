@@ -10,7 +10,7 @@ export default {
   reason: '原因',
   commonReasons: '常用原因',
   rejectedFor: '驳回原因',
-  suspendedFor: '暂停原因',
+  suspendedFor: '停用原因',
   sinceApproval: '与上次通过时相比的改动',
   flagFound: '%{label}：%{found}',
   item: {
@@ -22,7 +22,7 @@ export default {
     pending: '待审核',
     verified: '已认证',
     rejected: '已驳回',
-    suspended: '已暂停',
+    suspended: '已停用',
   },
   queue: {
     title: '审核队列',
@@ -51,7 +51,7 @@ export default {
   decided: {
     approve: '已通过',
     reject: '已驳回，招聘方会看到原因',
-    suspend: '已暂停该企业',
+    suspend: '已停用该企业',
     reinstate: '已恢复该企业',
     release: '已释放信用代码',
     takedown: '职位已下架',
@@ -64,13 +64,13 @@ export default {
       confirm: '确认驳回',
     },
     suspend: {
-      title: '暂停企业',
+      title: '停用企业',
       text: '%{name} 所有招聘中和已暂停的职位将永久下架，聊天变为只读。招聘方会看到原因。',
-      confirm: '确认暂停',
+      confirm: '确认停用',
     },
     reinstate: {
       title: '恢复企业',
-      text: '%{name} 将回到暂停前的状态；若信用代码已释放，则需重新审核。已下架的职位不会恢复。',
+      text: '%{name} 将回到停用前的状态；若信用代码已释放，则需重新审核。已下架的职位不会恢复。',
       confirm: '确认恢复',
     },
     release: {
@@ -189,7 +189,7 @@ export default {
     blockedBy: {
       pending: '企业还在等待审核，请先审核企业。',
       rejected: '企业已被驳回，企业通过认证后才能通过这个职位。',
-      suspended: '企业已被暂停，不能通过这个职位。',
+      suspended: '企业已被停用，不能通过这个职位。',
     },
   },
   company: {
@@ -231,7 +231,7 @@ export default {
     actions: {
       company_approve: '企业通过认证',
       company_reject: '企业被驳回',
-      company_suspend: '企业被暂停',
+      company_suspend: '企业被停用',
       company_reinstate: '企业已恢复',
       company_release: '信用代码被释放',
       job_approve: '职位通过：%{title}',
