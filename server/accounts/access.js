@@ -53,7 +53,7 @@ export default fp(async (app) => {
   const latelyAdmitted = new Map();
   app.schedule('@hourly', () => latelyAdmitted.clear());
 
-  async function loadUser(sessionId) {
+  async function readSession(sessionId) {
     latelyAdmitted.delete(sessionId);
     const [user] = await findSessionUser([sessionId]);
     if (!user) throw new ApiError('not_signed_in');
@@ -62,7 +62,7 @@ export default fp(async (app) => {
   }
 
   app.decorate('recheckSession', async ({ user, routeOptions }) =>
-    assertAllowed(await loadUser(user.sessionId), routeOptions.config),
+    assertAllowed(await readSession(user.sessionId), routeOptions.config),
   );
 
   app.addHook('onRequest', async (request) => {
@@ -71,7 +71,7 @@ export default fp(async (app) => {
 
     const sessionId = sessions.readAccessToken(tokenOf(request, config));
     request.user =
-      (config.rechecksSession && latelyAdmitted.get(sessionId)) || (await loadUser(sessionId));
+      (config.rechecksSession && latelyAdmitted.get(sessionId)) || (await readSession(sessionId));
     await app.countRequest(request);
     assertAllowed(request.user, config);
   });
