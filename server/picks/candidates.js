@@ -12,6 +12,7 @@ const isOpenTo = (bind, { userId, city }) => [
 ];
 
 const isCandidate = (bind, seeker) => [
+  'category = chosen',
   ...isOpenTo(bind, seeker),
   `~tags & ${bind(tagBits(seeker.needsHousing ? ['housing'] : []), 'integer')} = 0`,
 ];
@@ -19,22 +20,23 @@ const isCandidate = (bind, seeker) => [
 const categoriesOf = (bind, { categories }) =>
   `unnest(${bind(categories.map(categoryCode), 'smallint[]')}) as chosen`;
 
+/** The newest `limit` listings of each chosen category, from that category's own index range. */
+const newestInEach = (bind, seeker, condition, limit) => `
+  select category, job_id, published_ms from ${categoriesOf(bind, seeker)}, lateral (
+    select category, job_id, published_ms from listings where ${every(condition)}
+    order by ${NEWEST} limit ${limit}) newest`;
+
 // Jobs that fit the pay come first. The others are only read if too few do.
 const PAY_TIERS = { fitting: '>=', underpaid: '<' };
 
 const isInTier = (bind, seeker, tier) =>
   every(
-    'category = chosen',
     isCandidate(bind, seeker),
     `monthly_max ${PAY_TIERS[tier]} ${bind(seeker.payMin ?? 0, 'float8')}`,
   );
 
-/** Defines `tier` as its newest jobs in each category, from that category's own index range. */
-const defineTier = (bind, seeker, tier) => `
-  ${tier} as materialized (
-    select category, job_id, published_ms from ${categoriesOf(bind, seeker)}, lateral (
-      select category, job_id, published_ms from listings where ${isInTier(bind, seeker, tier)}
-      order by ${NEWEST} limit ${HALF}) newest)`;
+const defineTier = (bind, seeker, tier) =>
+  `${tier} as materialized (${newestInEach(bind, seeker, isInTier(bind, seeker, tier), HALF)})`;
 
 const newestOf = (tier) => `select job_id from ${tier} order by ${NEWEST} limit ${HALF}`;
 
@@ -71,9 +73,7 @@ export const selectCandidates = (seeker) => (bind) => {
   return `
     with ${eachTier((tier) => defineTier(bind, seeker, tier))},
     some_candidates as (
-      select job_id from ${categoriesOf(bind, seeker)}, lateral (
-        select job_id from listings where ${every('category = chosen', isCandidate(bind, seeker))}
-        order by ${NEWEST} limit ${MOST_CANDIDATES + 1}) newest
+      ${newestInEach(bind, seeker, isCandidate(bind, seeker), MOST_CANDIDATES + 1)}
       limit ${MOST_CANDIDATES + 1})
     ${withScoring(`
       select job_id from some_candidates where ${isFew}
