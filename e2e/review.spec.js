@@ -321,3 +321,18 @@ for (const language of ['zh', 'en']) {
     }
   });
 }
+
+test('a backlog past 99 shows whole on the tab', async ({ server, person }) => {
+  const employer = await server.verifiedEmployer();
+  for (let posted = 0; posted < 100; posted++) await employer.post('/jobs', jobDetails());
+  const badge = shown(await person('reviewer', '/review/queue'), '99+', { exact: true });
+  await expect(badge).toBeVisible();
+  // Less than a pixel too little already brings an ellipsis, and `scrollWidth` is rounded.
+  const missingWidth = (text) => {
+    const { width } = text.getBoundingClientRect();
+    Object.assign(text.style, { width: 'max-content', maxWidth: 'none' });
+    return text.getBoundingClientRect().width - width;
+  };
+  await screenshot(badge.page(), 'review-backlog');
+  expect(await badge.evaluate(missingWidth)).toBeCloseTo(0);
+});

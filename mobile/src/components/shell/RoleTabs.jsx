@@ -47,7 +47,13 @@ export function RoleTabs({ tabs }) {
           marginHorizontal: -5,
           maxWidth: '130%',
         },
-        tabBarBadgeStyle: { backgroundColor: colors.link, color: colors.white, fontSize: 11 },
+        // Otherwise the badge is no wider than the icon, which cuts "99+" short.
+        tabBarBadgeStyle: {
+          maxWidth: 40,
+          backgroundColor: colors.link,
+          color: colors.white,
+          fontSize: 11,
+        },
       }}
     >
       {tabs.map((tab) => (
