@@ -66,8 +66,7 @@ test('only a change to reviewed text takes a live job back to review', async ({
   expect(await employer.get(`/jobs/${job.id}`)).toMatchObject({ payMax: 7500, headcount: 9 });
 });
 
-test('a post whose answer was lost is not doubled by the retry', async ({ server, person }) => {
-  const page = await person(await server.verifiedEmployer(), '/hr/job-form');
+async function postAndLoseAnswer(page) {
   await fillJobForm(page, jobDetails());
   const loseAnswer = async (route) => {
     await route.fetch();
@@ -77,9 +76,26 @@ test('a post whose answer was lost is not doubled by the retry', async ({ server
   const lost = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
   await button(page, 'Send for review').click();
   await lost;
+}
+
+test('a post whose answer was lost is not doubled by the retry', async ({ server, person }) => {
+  const page = await person(await server.verifiedEmployer(), '/hr/job-form');
+  await postAndLoseAnswer(page);
   await button(page, 'Send for review').click();
   await expect(jobRows(page)).toContainText(['In review']);
   await expect(jobRows(page)).toHaveCount(1);
+});
+
+test('a post whose answer was lost is not doubled after a restart', async ({ server, person }) => {
+  const employer = await server.verifiedEmployer();
+  const page = await person(employer, '/hr/job-form');
+  await postAndLoseAnswer(page);
+  await page.open('/hr/jobs');
+  await button(page, 'Finish it').click();
+  await button(page, 'Send for review').click();
+  await expectPath(page, '/hr/jobs');
+  await expect(button(page, 'Finish it')).toHaveCount(0);
+  expect(await employer.all('/companies/mine/jobs')).toMatchObject([{ status: 'pending' }]);
 });
 
 test('a rejected job shows its reason and can be resent', async ({ server, person }) => {

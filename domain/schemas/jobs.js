@@ -52,7 +52,7 @@ export const jobChanges = jobFields.partial();
 
 export const jobInput = jobFields
   .partial({ tags: true, requirements: true, district: true, draft: true })
-  .extend({ clientId })
+  .extend({ clientId, unlessPosted: z.boolean().optional() })
   .refine(({ payMin, payMax }) => payMin <= payMax, {
     ...problem(
       { zh: '最高薪资不能低于最低薪资。', en: 'The maximum cannot be below the minimum.' },

@@ -31,16 +31,29 @@ async function postAgain(trx, clock, ownerUserId, jobId, input) {
   return staysAsItIs ? job : moveOwnJob(trx, clock, ownerUserId, jobId, 'submit');
 }
 
+async function findEqualJob(trx, companyId, columns) {
+  const namesakes = await trx
+    .selectFrom('jobs')
+    .select(['id', 'status', ...JOB_FIELDS])
+    .where((eb) => eb.and({ companyId, ...pickFields(columns, ['title', 'address']) }))
+    .execute();
+  return namesakes.find(
+    (job) => canEditJob(job.status) && changedFields(job, columns, JOB_FIELDS).length === 0,
+  );
+}
+
 export async function createJob(trx, clock, ownerUserId, input) {
   const company = await lockCompany(trx, { ownerUserId }, () => new ApiError('company_required'));
   assertNotSuspended(company);
   const id = input.clientId ? idFor(`${company.id}/${input.clientId}`) : newId();
-  const posted = await trx.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();
-  if (posted) return postAgain(trx, clock, ownerUserId, id, input);
+  const columns = await toColumns(trx, input);
+  let posted = await trx.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();
+  if (input.unlessPosted) posted ??= await findEqualJob(trx, company.id, columns);
+  if (posted) return postAgain(trx, clock, ownerUserId, posted.id, input);
   await trx
     .insertInto('jobs')
     .values({
-      ...(await toColumns(trx, input)),
+      ...columns,
       ...enterStatus({}, input.draft ? 'draft' : 'pending', clock),
       id,
       companyId: company.id,

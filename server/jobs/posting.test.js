@@ -41,3 +41,32 @@ test('two companies can use the same clientId', async () => {
   const [one, other] = [await server.verifiedEmployer(), await server.verifiedEmployer()];
   assert.notEqual((await post(one, 'same')).id, (await post(other, 'same')).id);
 });
+
+test('a post sent unlessPosted reaches the open job that it equals', async () => {
+  const employer = await server.verifiedEmployer();
+  const { id } = await post(employer, 'before', { draft: true });
+  const again = await post(employer, 'after', { unlessPosted: true });
+  assert.deepEqual([again.id, again.status, again.revision], [id, 'pending', 1]);
+
+  await (await server.reviewer()).post(`/review/jobs/${id}/approve`, { revision: 1 });
+  const later = await post(employer, 'later', { unlessPosted: true });
+  assert.deepEqual([later.id, later.status], [id, 'live']);
+});
+
+test('unlessPosted passes over a job that differs, is closed or is another company’s', async () => {
+  const [employer, other] = [await server.verifiedEmployer(), await server.verifiedEmployer()];
+  await post(other, 'theirs');
+  await employer.post(`/jobs/${(await post(employer, 'closed')).id}/close`);
+  for (const [field, value] of Object.entries({ headcount: 77, tags: [], lat: 31.2001 })) {
+    await post(employer, field, { [field]: value });
+  }
+  const before = await employer.all('/companies/mine/jobs');
+
+  const posted = await post(employer, 'new', { unlessPosted: true });
+  const after = await employer.all('/companies/mine/jobs');
+  assert.equal(after.length, before.length + 1);
+  assert.deepEqual(
+    after.filter(({ id }) => id !== posted.id),
+    before,
+  );
+});

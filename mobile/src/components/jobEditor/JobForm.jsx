@@ -33,7 +33,9 @@ export function JobForm({ title, draftKey, values, job, company }) {
   const save = (asDraft) =>
     form.submit(async (input) => {
       setSavingDraft(asDraft);
-      let saved = await saveJob({ ...input, id: job?.id, clientId, draft: asDraft }).unwrap();
+      // A restored form may already have been posted, under an earlier clientId.
+      const target = job ? { id: job.id } : { clientId, unlessPosted: draft.restored };
+      let saved = await saveJob({ ...input, ...target, draft: asDraft }).unwrap();
       // Saving alone submits only a job whose reviewed text has changed.
       if (!asDraft && awaitsSubmission(saved)) {
         saved = await moveJob({ id: saved.id, move: 'submit' }).unwrap();
