@@ -9,7 +9,8 @@ export const up = (db) =>
       job_id text collate "C" primary key,
       published_ms double precision not null,
       monthly_max double precision not null,
-      category smallint not null,
+      -- Declared NOT NULL, newer planners would drop the condition of listings_nearest_in_category.
+      category smallint check (category is not null),
       tags integer not null,
       city text collate "C" not null,
       point cube not null,
@@ -33,8 +34,9 @@ export const up = (db) =>
       include (job_id, tags, monthly_max);
     -- The condition is always true. It keeps the planner from taking this index for a search
     -- without a category, which it would answer eight times more slowly than the one above.
-    create index listings_nearest_in_category on listings using gist (category, point)
-      include (job_id, tags, monthly_max, city) where category is not null;
+    -- As a key, the city lets a walk that starts far away skip other cities' jobs.
+    create index listings_nearest_in_category on listings using gist (category, point, city)
+      include (job_id, tags, monthly_max) where category is not null;
     create index listings_keys on listings using gin (keys);
 
     -- Each listing's distance to the nearest station of every line that it is near.
