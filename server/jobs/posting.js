@@ -46,10 +46,13 @@ export async function createJob(trx, clock, ownerUserId, input) {
   const company = await lockCompany(trx, { ownerUserId }, () => new ApiError('company_required'));
   assertNotSuspended(company);
   const id = input.clientId ? idFor(`${company.id}/${input.clientId}`) : newId();
+  const posted = await trx.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();
+  if (posted) return postAgain(trx, clock, ownerUserId, id, input);
+
   const columns = await toColumns(trx, input);
-  let posted = await trx.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();
-  if (input.unlessPosted) posted ??= await findEqualJob(trx, company.id, columns);
-  if (posted) return postAgain(trx, clock, ownerUserId, posted.id, input);
+  const equal = input.unlessPosted && (await findEqualJob(trx, company.id, columns));
+  if (equal) return postAgain(trx, clock, ownerUserId, equal.id, input);
+
   await trx
     .insertInto('jobs')
     .values({
