@@ -43,8 +43,8 @@ if (unknown) {
 }
 
 await installIfMissing();
-// A signal ends the whole run, once `runNode` has passed it on to the part that is running.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => setImmediate(process.exit, 1));
+// A signal ends the whole run, not only the part that is running.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 
 const outcomes = [];
 for (const name of named.length > 0 ? named : Object.keys(PARTS)) {

@@ -26,7 +26,8 @@ export async function runNode(args, { cwd = ROOT, env, signal } = {}) {
   const stop = () => child.kill();
   // Ctrl+C reaches the child directly; this process stays until the child has shut down.
   const wait = () => {};
-  process.on('SIGTERM', stop).on('SIGINT', wait);
+  // First in line, as the caller's own listener may exit at once.
+  process.prependListener('SIGTERM', stop).on('SIGINT', wait);
   signal?.addEventListener('abort', stop);
 
   const [code] = await once(child, 'exit');
