@@ -3,11 +3,20 @@ import { button, expect, expectPath, test } from './support/index.js';
 
 const sheet = (page) => page.getByRole('dialog');
 
+/** Runs in the page. Closed before it has quite come to rest, a sheet goes without a slide. */
+async function comeToRest(panel) {
+  for (let stillFrames = 0; stillFrames < 10;) {
+    const { top } = panel.getBoundingClientRect();
+    await new Promise(requestAnimationFrame);
+    stillFrames = panel.getBoundingClientRect().top === top ? stillFrames + 1 : 0;
+  }
+}
+
 async function openJobMenu(person, employer) {
   const page = await person(employer, '/hr/jobs');
   await button(page, /^More actions/).click();
-  // Waits until the sheet stands still.
   await button(sheet(page), 'Pause').click({ trial: true });
+  await sheet(page).evaluate(comeToRest);
   return page;
 }
 
